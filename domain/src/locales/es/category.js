@@ -1,0 +1,14 @@
+export default {
+  band: "Banda",
+  singer: "Cantante",
+  instrumentalist: "Instrumentista",
+  dj: "DJ",
+  comedian: "Comedia",
+  magician: "Magia",
+  dancer: "Danza",
+  host: "Presentación",
+  speaker: "Conferencia",
+  circus: "Circo",
+  theatre: "Teatro",
+  other: "Otro",
+};
