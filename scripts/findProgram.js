@@ -1,0 +1,8 @@
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+
+/** The full path of the first of these programs that is on PATH or in one of the other folders. */
+export function findProgram(names, otherFolders = []) {
+  const folders = [...process.env.PATH.split(delimiter), ...otherFolders];
+  return names.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
+}

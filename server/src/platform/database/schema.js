@@ -1,0 +1,15 @@
+import { createHash } from "node:crypto";
+import { fileURLToPath } from "node:url";
+import { readMigrationFiles } from "drizzle-orm/migrator";
+
+export const casing = "snake_case";
+
+export const migrations = {
+  migrationsFolder: fileURLToPath(new URL("../../../migrations", import.meta.url)),
+};
+
+/** Changes whenever any migration does. */
+export function schemaFingerprint() {
+  const hashes = readMigrationFiles(migrations).map(({ hash }) => hash);
+  return createHash("sha256").update(hashes.join()).digest("hex").slice(0, 16);
+}
