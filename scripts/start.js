@@ -1,0 +1,6 @@
+import { buildWebApp, installDependencies } from "./setUp.js";
+
+await installDependencies();
+await buildWebApp();
+const { runCommand } = await import("../server/src/cli/program.js");
+await runCommand(["demo", ...process.argv.slice(2)]);
