@@ -1,0 +1,3 @@
+export { default } from "../../components/shell/SignedInLayout";
+
+export const unstable_settings = { anchor: "(drawer)" };

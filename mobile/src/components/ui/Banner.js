@@ -1,0 +1,39 @@
+import { StyleSheet } from "react-native";
+import { fonts, radii, space, tones } from "../../constants/tokens";
+import AppText from "./AppText";
+import Card from "./Card";
+import Column from "./Column";
+import TextButton from "./TextButton";
+
+/** Says whose turn it is, or warns. `action` is `{ label, onPress }`. */
+export default function Banner({ tone = "info", icon: Icon, title, message, action, ...props }) {
+  return (
+    <Card tone={tone} style={styles.banner} {...props}>
+      {Icon ? <Icon size={20} color={tones[tone].text} /> : null}
+      <Column gap={1} grow>
+        {title ? (
+          <AppText variant="value" color={tone} style={styles.title}>
+            {title}
+          </AppText>
+        ) : null}
+        {message ? (
+          <AppText variant="fact" color={tone}>
+            {message}
+          </AppText>
+        ) : null}
+      </Column>
+      {action ? <TextButton inline color={tone} {...action} /> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: 14,
+    paddingVertical: space.md,
+    borderRadius: radii.nested,
+  },
+  title: { fontFamily: fonts.heavy },
+});

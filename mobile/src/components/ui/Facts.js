@@ -1,0 +1,28 @@
+import { StyleSheet } from "react-native";
+import { colors, sizes, space } from "../../constants/tokens";
+import AppText from "./AppText";
+import Row from "./Row";
+
+/** Short facts, each `{ icon, text }`. Empty ones are left out. */
+export default function Facts({ items, style }) {
+  return (
+    <Row wrap gap={space.xs} style={[styles.facts, style]}>
+      {items
+        .filter((item) => item?.text)
+        .map(({ icon: Icon, text }, index) => (
+          <Row key={index} gap={space.xs} style={styles.shrink}>
+            <Icon size={sizes.fact} color={colors.body} style={styles.icon} />
+            <AppText variant="fact" style={styles.shrink}>
+              {text}
+            </AppText>
+          </Row>
+        ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { columnGap: 10 },
+  shrink: { flexShrink: 1 },
+  icon: { flexShrink: 0 },
+});

@@ -1,0 +1,16 @@
+import { View } from "react-native";
+import { space } from "../../constants/tokens";
+
+export default function Row({ gap = space.sm, wrap, spread, align = "center", style, ...props }) {
+  return (
+    <View
+      style={[
+        { flexDirection: "row", alignItems: align, gap },
+        wrap && { flexWrap: "wrap" },
+        spread && { justifyContent: "space-between" },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

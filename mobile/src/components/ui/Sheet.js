@@ -1,0 +1,98 @@
+import X from "lucide-react-native/icons/x";
+import { useTranslation } from "react-i18next";
+import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, radii, sizes, space } from "../../constants/tokens";
+import { askToDiscard } from "../../lib/askToDiscard";
+import AppText from "./AppText";
+import Column from "./Column";
+import IconButton from "./IconButton";
+import OverlayHost from "./OverlayHost";
+import Row from "./Row";
+import SheetPanel from "./SheetPanel";
+
+/** Given the `form` that it holds, a sheet asks before closing over unsaved text. */
+export default function Sheet({
+  visible = true,
+  title,
+  subtitle,
+  onClose,
+  form,
+  footer,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  if (!visible) return null;
+
+  async function close() {
+    if (form?.hasUnsavedText()) {
+      if (!(await askToDiscard())) return;
+      form.reset();
+    }
+    onClose();
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={close}
+    >
+      <GestureHandlerRootView style={styles.scrim}>
+        <OverlayHost>
+          <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={close}
+              style={{ flex: 1, minHeight: top + space.xl }}
+            />
+            <SheetPanel
+              onPullDown={close}
+              style={[styles.panel, { paddingBottom: bottom + space.lg }]}
+              heading={
+                <Row align="flex-start" style={styles.heading}>
+                  <Column gap={space.xs} grow>
+                    <AppText variant="title" role="heading" aria-level={2}>
+                      {title}
+                    </AppText>
+                    {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+                  </Column>
+                  <IconButton icon={X} label={t("close")} onPress={close} style={styles.close} />
+                </Row>
+              }
+            >
+              <ScrollView keyboardShouldPersistTaps="handled">
+                <View style={styles.content}>{children}</View>
+              </ScrollView>
+              {footer ? <Row style={styles.footer}>{footer}</Row> : null}
+            </SheetPanel>
+          </KeyboardAvoidingView>
+        </OverlayHost>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  layer: { flex: 1, overflow: "hidden" },
+  panel: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: sizes.column,
+    alignSelf: "center",
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  heading: { paddingHorizontal: 20, paddingBottom: space.md },
+  close: { margin: -10 },
+  content: { gap: space.md, paddingHorizontal: 20, paddingBottom: space.xs },
+  footer: { paddingHorizontal: 20, paddingTop: space.md },
+});

@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+import { useFormat } from "../../../hooks/useFormat";
+import { useVenueTime } from "../../../hooks/useVenueTime";
+import Column from "../Column";
+import Row from "../Row";
+import ClockInput from "./ClockInput";
+import FieldFrame from "./FieldFrame";
+import RepeatedTimeChoice from "./RepeatedTimeChoice";
+
+/** Holds an ISO instant, entered as a date and a time in `timeZone`. */
+export default function VenueTimeField({ name, label, hint, timeZone }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const venueTime = useVenueTime(name, timeZone);
+  const { typed, enter, error, moments, zone } = venueTime;
+  const moment = moments.length === 1 && format.moment(moments[0], zone);
+  return (
+    <FieldFrame label={label} hint={[moment, hint].filter(Boolean).join(" · ")} error={error}>
+      <Row>
+        {["date", "time"].map((mode) => (
+          <Column key={mode} grow>
+            <ClockInput
+              mode={mode}
+              label={t(`fields.${mode}Of`, { label })}
+              value={typed[mode]}
+              onChange={(value) => enter({ date: typed.date, time: typed.time, [mode]: value })}
+              invalid={Boolean(error)}
+            />
+          </Column>
+        ))}
+      </Row>
+      <RepeatedTimeChoice venueTime={venueTime} />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,16 @@
+import { useEffect } from "react";
+import { serverAnswers } from "../lib/connection";
+import { refreshQueries } from "../lib/queryClient";
+import { keepSocketOpen } from "../lib/socket";
+import { useSocketEvent } from "./useSocketEvent";
+
+export function useLiveUpdates() {
+  useEffect(keepSocketOpen, []);
+  useSocketEvent("changed", refreshQueries);
+  useSocketEvent("notification", refreshQueries);
+  // Whatever changed while the socket was down was never announced.
+  useSocketEvent("connect", () => {
+    serverAnswers.set(true);
+    refreshQueries();
+  });
+}

@@ -1,0 +1,5 @@
+import * as Haptics from "expo-haptics";
+
+export const feelCommitment = () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+
+export const feelSelection = () => Haptics.selectionAsync();

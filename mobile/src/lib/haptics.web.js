@@ -1,0 +1,3 @@
+export function feelCommitment() {}
+
+export function feelSelection() {}

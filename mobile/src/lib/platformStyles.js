@@ -1,0 +1,4 @@
+/** Native navigators already keep what is off screen away from screen readers. */
+export const offstage = null;
+
+export const noFocusRing = null;

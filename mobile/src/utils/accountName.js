@@ -1,0 +1,1 @@
+export const accountName = (user) => user.agencyName ?? user.organizationName ?? user.displayName;
