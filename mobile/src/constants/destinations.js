@@ -48,3 +48,5 @@ export const DRAWER_ROWS = [
   { name: "help", icon: LifeBuoy },
   { name: "settings", icon: Settings },
 ];
+
+export const ROLE_TONES = { talent: "done", representative: "violet", organizer: "info" };

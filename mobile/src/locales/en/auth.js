@@ -1,1 +1,56 @@
-export default {};
+export default {
+  name: "Your name",
+  email: "E-mail",
+  password: "Password",
+  passwordHint: "At least 8 characters.",
+  code: "Code",
+  sendAgain: "Send a new code",
+  otherLanguage: { name: "Español", code: "es" },
+  welcome: {
+    headline: "Book the act.\nLand the gig.",
+    message: "Performers, agents and organizers agree a fee, sign, and get paid, all in one place.",
+  },
+  points: {
+    match: { title: "Gigs that fit", detail: "Ranked by your category, distance and fee." },
+    sign: { title: "Clear terms", detail: "One contract, signed by both sides." },
+    pay: {
+      title: "Paid before the show",
+      detail: "The fee is held until the performance is done.",
+    },
+  },
+  demo: {
+    label: "Look around with sample data",
+    talent: { title: "Try as talent", detail: "Find gigs, bid and get paid." },
+    representative: { title: "Try as a representative", detail: "Run an agency's roster." },
+    organizer: { title: "Try as an organizer", detail: "Post gigs and book acts." },
+  },
+  signIn: {
+    title: "Sign in",
+    subtitle: "Welcome back",
+    action: "Sign in",
+    newHere: "New here? Create an account",
+  },
+  signUp: {
+    title: "Create your account",
+    subtitle: "You choose your role next",
+    action: "Create account",
+    haveAccount: "Have an account? Sign in",
+  },
+  social: {
+    continueWith: "Continue with {{name}}",
+    failed: "You are not signed in",
+    otherWay: "Back to Welcome",
+  },
+  reset: {
+    link: "Forgot your password?",
+    mailOff: "Mail is off on this server, so a forgotten password cannot be reset.",
+    title: "Reset your password",
+    hint: "We will mail you a code.",
+    send: "Send code",
+    sent: "Check your mail",
+    sentTo: "If {{sentTo}} has an account, a code is on its way.",
+    newPassword: "New password",
+    action: "Save password",
+    done: "Password changed",
+  },
+};

@@ -1,0 +1,3 @@
+export const client = "web";
+
+export const openProviderPage = (url) => window.location.assign(url);
