@@ -2,7 +2,6 @@ export const DEFAULT_TERMS = {
   depositPct: 0,
   cancelWindowHours: 168,
   cancelFeePct: 50,
-  setTimes: "",
   clauses: [],
 };
 

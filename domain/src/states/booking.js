@@ -38,10 +38,12 @@ export const bookingTable = [
   {
     action: "pay",
     from: ["awaiting_payment"],
-    to: "confirmed",
     by: ["organizer"],
     unless: either(charging, started),
   },
+  // Paying only starts a charge; the gateway's answer confirms the booking.
+  { action: "secure", from: ["awaiting_payment"], to: "confirmed", by: ["system"] },
+  { action: "abandon", from: UNPAID_STATUSES, to: "cancelled", by: ["system"], unless: charging },
   {
     action: "cancel",
     from: [...UNPAID_STATUSES, "confirmed"],

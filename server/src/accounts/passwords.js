@@ -1,0 +1,40 @@
+import { randomUUID } from "node:crypto";
+import argon2 from "argon2";
+import { and, eq, isNull } from "drizzle-orm";
+import { conflict, Refusal } from "../platform/errors.js";
+import { users } from "./tables.js";
+
+// OWASP's recommended setting for Argon2id.
+const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
+
+// Keyboards differ in how they encode an accented letter.
+export const hashPassword = (password) => argon2.hash(password.normalize("NFKC"), COST);
+
+let decoyHash;
+
+export async function createUser(ctx, { password, ...account }) {
+  const [user] = await ctx.db
+    .insert(users)
+    .values({
+      language: ctx.language,
+      ...account,
+      passwordHash: password && (await hashPassword(password)),
+      createdAt: ctx.clock.now(),
+    })
+    .onConflictDoNothing()
+    .returning({ id: users.id });
+  if (!user) throw conflict("email_taken");
+  return user.id;
+}
+
+/** The id of the user with this address and password. An unknown address takes as long as a wrong password. */
+export async function checkPassword(ctx, { email, password }) {
+  const [user] = await ctx.db
+    .select()
+    .from(users)
+    .where(and(eq(users.email, email), isNull(users.deletionRequestedAt)));
+  const hash = user?.passwordHash ?? (await (decoyHash ??= hashPassword(randomUUID())));
+  if (!(await argon2.verify(hash, password.normalize("NFKC"))))
+    throw new Refusal(401, "wrong_credentials");
+  return user.id;
+}

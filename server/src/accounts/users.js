@@ -1,0 +1,34 @@
+import { and, eq, getTableColumns, isNull, sql } from "drizzle-orm";
+import { findCity } from "../cities/gazetteer.js";
+import { prepared } from "../platform/context.js";
+import { talents } from "../talent/tables.js";
+import { users } from "./tables.js";
+
+const { passwordHash: _neverLoaded, ...userColumns } = getTableColumns(users);
+
+const activeUserById = prepared("active_user_by_id", (db) =>
+  db
+    .select({ ...userColumns, talentId: talents.id, stageName: talents.stageName })
+    .from(users)
+    .leftJoin(talents, eq(talents.ownerUserId, users.id))
+    .where(and(eq(users.id, sql.placeholder("id")), isNull(users.deletionRequestedAt))),
+);
+
+/** The user as `ctx.user` holds it, unless the account is deleted. */
+export const findActiveUser = async (ctx, id) => (await activeUserById(ctx, { id }))[0];
+
+/** The name by which others know a user. */
+export const publicName = (user) => user.organizationName ?? user.agencyName ?? user.displayName;
+
+export const publicNameOf = (table) =>
+  sql`coalesce(${table.organizationName}, ${table.agencyName}, ${table.displayName})`;
+
+export function presentUser(user) {
+  const city = user.cityId && findCity(user.cityId);
+  return {
+    ...user,
+    authSubject: user.id,
+    timeZone: city?.timeZone ?? null,
+    currency: city?.currency ?? null,
+  };
+}

@@ -1,0 +1,31 @@
+import { SECURED_STATUSES } from "@talent-booking/domain/states/booking";
+import { sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import { bookings } from "../bookings/tables.js";
+import { isOneOf } from "../platform/columns.js";
+import { blockedDays } from "./tables.js";
+
+// Arguments here are columns or values alike.
+
+const secured = alias(bookings, "secured");
+
+const hasSecured = (talentId, condition) =>
+  sql`exists (select from ${bookings} as ${secured} where ${secured.talentId} = ${talentId} and ${isOneOf(secured.status, SECURED_STATUSES)} and ${condition})`;
+
+const sharesDays = (table, { firstDay, lastDay }) =>
+  sql`${table.lastDay} >= ${firstDay} and ${table.firstDay} <= ${lastDay}`;
+
+/** "booked", "blocked" or "free" on an event's venue dates. */
+export const availabilityOn = (talentId, days) =>
+  sql`${sql`case
+  when ${hasSecured(talentId, sharesDays(secured, days))} then 'booked'
+  when exists (select from ${blockedDays} where ${blockedDays.talentId} = ${talentId} and ${sharesDays(blockedDays, days)}) then 'blocked'
+  else 'free' end`}`;
+
+/** Whether a paid booking overlaps these times. One that ends as the other starts does not. */
+export const overlapsBooking = (talentId, startAt, endAt) =>
+  sql`${hasSecured(talentId, sql`${secured.endAt} > ${startAt} and ${secured.performanceAt} < ${endAt}`)}`;
+
+/** The warning never names the other client. */
+export const overlapWarnings = (ctx, overlaps) =>
+  overlaps ? [{ code: "overlap", message: ctx.t("warnings:overlap") }] : [];

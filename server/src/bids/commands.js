@@ -1,0 +1,157 @@
+import { scoreMatch } from "@talent-booking/domain/matching";
+import { bidAmountFor } from "@talent-booking/domain/schemas/bids";
+import { bidAt, bidTable } from "@talent-booking/domain/states/bid";
+import { and, eq } from "drizzle-orm";
+import * as z from "zod";
+import { createBooking } from "../bookings/creation.js";
+import { requireNoSlot } from "../gigs/slots.js";
+import { gigNotice, lockGig } from "../gigs/state.js";
+import { gigs } from "../gigs/tables.js";
+import { notify } from "../notifications/notify.js";
+import { newId } from "../platform/columns.js";
+import { transact } from "../platform/context.js";
+import { conflict, found, parseInput } from "../platform/errors.js";
+import { requireTransition } from "../platform/transitions.js";
+import { requireAct, sideOf } from "../talent/authority.js";
+import { talents } from "../talent/tables.js";
+import { visibleBids } from "./queries.js";
+import { bids } from "./tables.js";
+
+const BID = { table: bidTable, noun: "bid" };
+
+/** The columns set whenever the talent side commits to an amount. */
+function commitment(ctx, act, gig, amount) {
+  parseInput(z.object({ amount: bidAmountFor(gig, ctx.language) }), { amount });
+  const { score, distanceKm } = scoreMatch(act, gig);
+  return {
+    amount,
+    score,
+    distanceKm,
+    placedByUserId: ctx.user.id,
+    repUserId: act.repUserId,
+    commissionBp: act.commissionBp,
+  };
+}
+
+function tellBothSides(ctx, kind, { gig, talentId, stageName, amount, note }) {
+  return notify(
+    ctx,
+    gigNotice(
+      gig,
+      kind,
+      { organizerId: gig.organizerId, talentId },
+      { act: stageName, amount, note },
+    ),
+  );
+}
+
+export function placeBid(ctx, gigId, { talentId, amount, message }) {
+  return transact(ctx, async (ctx) => {
+    const act = await requireAct(ctx, talentId);
+    // Shared, so that bids do not wait for each other, only for a change to the gig.
+    const gig = await lockGig(ctx, gigId, { strength: "share" });
+    if (gig.status !== "open") throw conflict("bidding_closed");
+    await requireNoSlot(ctx, gig, act.id);
+    const [bid] = await ctx.db
+      .insert(bids)
+      .values({
+        gigId,
+        talentId: act.id,
+        message,
+        currency: gig.currency,
+        ...commitment(ctx, act, gig, amount),
+        createdAt: ctx.clock.now(),
+      })
+      .onConflictDoNothing()
+      .returning({ id: bids.id });
+    if (!bid) throw conflict("already_bid");
+    await tellBothSides(ctx, "bids.placed", {
+      gig,
+      talentId: act.id,
+      stageName: act.stageName,
+      amount,
+    });
+    return bid.id;
+  });
+}
+
+/** Locks the bid's gig, reads the bid again, and checks `action` against the state table. */
+async function lockBidFor(ctx, id, action) {
+  const [seen] = await ctx.db
+    .select({ gigId: bids.gigId, stageName: talents.stageName })
+    .from(bids)
+    .innerJoin(gigs, eq(gigs.id, bids.gigId))
+    .innerJoin(talents, eq(talents.id, bids.talentId))
+    .where(and(eq(bids.id, id), visibleBids(ctx.user)));
+  const gig = await lockGig(ctx, found(seen).gigId);
+  const [row] = await ctx.db.select().from(bids).where(eq(bids.id, id)).for("no key update");
+  const bid = bidAt({ ...row, ...seen }, gig, ctx.clock.now());
+  const status = requireTransition(ctx, BID, action, bid, sideOf(ctx.user));
+  const save = (changes) =>
+    ctx.db
+      .update(bids)
+      .set({ ...changes, status })
+      .where(eq(bids.id, id));
+  return { bid, save };
+}
+
+export function reviseBid(ctx, id, changes) {
+  return transact(ctx, async (ctx) => {
+    const { bid, save } = await lockBidFor(ctx, id, "revise");
+    const { amount = bid.amount, message } = changes;
+    await save({
+      message,
+      seenAt: null,
+      ...commitment(ctx, await requireAct(ctx, bid.talentId), bid.gig, amount),
+    });
+    await tellBothSides(ctx, "bids.revised", { ...bid, amount });
+  });
+}
+
+export function withdrawBid(ctx, id) {
+  return transact(ctx, async (ctx) => {
+    const { bid, save } = await lockBidFor(ctx, id, "withdraw");
+    await save();
+    await tellBothSides(ctx, "bids.withdrawn", bid);
+  });
+}
+
+export function declineBid(ctx, id, { note }) {
+  return transact(ctx, async (ctx) => {
+    const { bid, save } = await lockBidFor(ctx, id, "decline");
+    await save({ note });
+    await tellBothSides(ctx, note ? "bids.declined_with_note" : "bids.declined", { ...bid, note });
+  });
+}
+
+export function shortlistBid(ctx, id, { shortlisted }) {
+  return transact(ctx, async (ctx) => {
+    const { save } = await lockBidFor(ctx, id, "shortlist");
+    await save({ shortlisted });
+  });
+}
+
+/** Returns the new booking's id. */
+export function acceptBid(ctx, id, { amount }) {
+  return transact(ctx, async (ctx) => {
+    const { bid, save } = await lockBidFor(ctx, id, "accept");
+    if (amount !== bid.amount)
+      throw conflict("amount_changed", { amount: bid.amount, currency: bid.currency });
+    const bookingId = newId();
+    // Saved first, or taking the last slot would decline this bid with the rest.
+    await save({ bookingId });
+    const { gig, talentId, repUserId, commissionBp } = bid;
+    return createBooking(ctx, {
+      id: bookingId,
+      origin: "bid",
+      gig,
+      event: gig,
+      organizerId: gig.organizerId,
+      talentId,
+      repUserId,
+      commissionBp,
+      fee: amount,
+      currency: gig.currency,
+    });
+  });
+}

@@ -1,0 +1,34 @@
+import { bidTable } from "@talent-booking/domain/states/bid";
+import { decide } from "@talent-booking/domain/states/machine";
+import { and, eq } from "drizzle-orm";
+import { gigNotice } from "../gigs/state.js";
+import { notify } from "../notifications/notify.js";
+import { bids } from "./tables.js";
+
+const ACTION_BY_REASON = {
+  filled: "decline",
+  gig_changed: "expire",
+  gig_cancelled: "expire",
+  gig_started: "expire",
+  booked_by_offer: "withdraw",
+  act_left: "withdraw",
+};
+
+/** Ends the pending bids that meet `where`, for one of `BID_END_REASONS`, and returns them. Tells nobody. */
+export function endBidsWhere(ctx, where, endReason) {
+  const { to } = decide(bidTable, ACTION_BY_REASON[endReason], { status: "pending" }, "system");
+  return ctx.db
+    .update(bids)
+    .set({ status: to, endReason })
+    .where(and(where, eq(bids.status, "pending")))
+    .returning();
+}
+
+/** Ends all of a gig's pending bids, and tells each bidder why. */
+export async function endPendingBids(ctx, gig, endReason) {
+  const ended = await endBidsWhere(ctx, eq(bids.gigId, gig.id), endReason);
+  await notify(
+    ctx,
+    ...ended.map(({ talentId }) => gigNotice(gig, `bids.${endReason}`, { talentId })),
+  );
+}

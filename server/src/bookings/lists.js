@@ -1,0 +1,85 @@
+import { id } from "@talent-booking/domain/schemas/fields";
+import { bookingTable, bookingTurn, UNPAID_STATUSES } from "@talent-booking/domain/states/booking";
+import { allowedActions } from "@talent-booking/domain/states/machine";
+import { and, asc, desc, eq, getTableColumns, gt, gte, inArray, lte, or, sql } from "drizzle-orm";
+import * as z from "zod";
+import { organizerSummary } from "../accounts/organizers.js";
+import { users } from "../accounts/tables.js";
+import { overlapsBooking, overlapWarnings } from "../availability/labels.js";
+import { isOneOf } from "../platform/columns.js";
+import { pageOf, readCursor } from "../platform/paging.js";
+import { containsText } from "../platform/textSearch.js";
+import { sideOf } from "../talent/authority.js";
+import { actSummary } from "../talent/queries.js";
+import { talents } from "../talent/tables.js";
+import { visibleBookings } from "./state.js";
+import { bookings } from "./tables.js";
+
+/** Bookings with their parties; pass each row to `presentBookingRow`. */
+export const selectBookings = (ctx, extraColumns) =>
+  ctx.db
+    .select({
+      ...getTableColumns(bookings),
+      talent: actSummary,
+      organizer: organizerSummary,
+      overlaps: sql`${isOneOf(bookings.status, UNPAID_STATUSES)} and ${overlapsBooking(bookings.talentId, bookings.performanceAt, bookings.endAt)}`,
+      ...extraColumns,
+    })
+    .from(bookings)
+    .innerJoin(talents, eq(talents.id, bookings.talentId))
+    .innerJoin(users, eq(users.id, bookings.organizerId));
+
+export function presentBookingRow(ctx, booking) {
+  const now = ctx.clock.now();
+  return {
+    ...booking,
+    turn: bookingTurn(booking, now),
+    actions: allowedActions(bookingTable, booking, sideOf(ctx.user), now),
+    warnings: overlapWarnings(ctx, booking.overlaps),
+  };
+}
+
+/** The condition for each group of the Bookings list. Every booking is in exactly one. */
+export function bookingGroups(now) {
+  const hasStatus = (...statuses) => inArray(bookings.status, statuses);
+  const hasEnded = lte(bookings.endAt, now);
+  return {
+    upcoming: and(hasStatus("confirmed", "performed", "paid_out"), gt(bookings.endAt, now)),
+    awaiting: or(hasStatus(...UNPAID_STATUSES, "disputed"), and(hasStatus("confirmed"), hasEnded)),
+    past: or(hasStatus("cancelled"), and(hasStatus("performed", "paid_out"), hasEnded)),
+  };
+}
+
+const positionSchema = z.tuple([z.iso.datetime().regex(/^2/), id]);
+
+/** Soonest first; the past runs backwards from the latest. */
+export async function listBookings(ctx, { group, talentId, status, q, from, to, cursor, limit }) {
+  const [direction, onward] = group === "past" ? [desc, sql`<`] : [asc, sql`>`];
+  const last = readCursor(cursor, positionSchema);
+  const conditions = [
+    visibleBookings(ctx.user),
+    bookingGroups(ctx.clock.now())[group],
+    talentId && eq(bookings.talentId, talentId),
+    status && eq(bookings.status, status),
+    from && gte(bookings.lastDay, from),
+    to && lte(bookings.firstDay, to),
+    containsText(q, [
+      bookings.title,
+      bookings.venueName,
+      bookings.city,
+      talents.stageName,
+      organizerSummary.name,
+    ]),
+    last && sql`(${bookings.performanceAt}, ${bookings.id}) ${onward} (${last[0]}, ${last[1]})`,
+  ];
+  const rows = await selectBookings(ctx)
+    .where(and(...conditions))
+    .orderBy(direction(bookings.performanceAt), direction(bookings.id))
+    .limit(limit + 1);
+  return pageOf(
+    rows,
+    limit,
+    (row) => [row.performanceAt, row.id],
+    (row) => presentBookingRow(ctx, row),
+  );
+}

@@ -1,0 +1,3 @@
+import { runGigTimer } from "./timers.js";
+
+export default { "gigs.timer": runGigTimer };

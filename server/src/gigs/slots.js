@@ -1,0 +1,43 @@
+import { and, eq, ne } from "drizzle-orm";
+import { endPendingBids } from "../bids/ending.js";
+import { bookings } from "../bookings/tables.js";
+import { conflict } from "../platform/errors.js";
+import { moveGig } from "./state.js";
+import { gigs } from "./tables.js";
+
+// Each of these takes a gig that the caller has locked.
+
+/** Gives a gig the status that its slots call for. Filling it answers every bid still waiting. */
+export async function followSlots(ctx, gig) {
+  const isFull = gig.slotsFilled === gig.slots;
+  if (isFull === (gig.status === "filled")) return;
+  await moveGig(ctx, gig, isFull ? "fill" : "vacate", "system");
+  if (isFull) await endPendingBids(ctx, gig, "filled");
+}
+
+async function countSlots(ctx, gig, slotsFilled) {
+  await ctx.db.update(gigs).set({ slotsFilled }).where(eq(gigs.id, gig.id));
+  await followSlots(ctx, { ...gig, slotsFilled });
+}
+
+export async function requireNoSlot(ctx, gig, talentId) {
+  if (gig.slotsFilled === 0) return;
+  const held = await ctx.db.$count(
+    bookings,
+    and(
+      eq(bookings.gigId, gig.id),
+      eq(bookings.talentId, talentId),
+      ne(bookings.status, "cancelled"),
+    ),
+  );
+  if (held > 0) throw conflict("already_booked");
+}
+
+export async function takeSlot(ctx, gig, talentId) {
+  if (gig.status === "cancelled") throw conflict("gig_cancelled");
+  if (gig.status === "filled") throw conflict("gig_filled");
+  await requireNoSlot(ctx, gig, talentId);
+  await countSlots(ctx, gig, gig.slotsFilled + 1);
+}
+
+export const freeSlot = (ctx, gig) => countSlots(ctx, gig, gig.slotsFilled - 1);

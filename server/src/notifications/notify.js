@@ -1,0 +1,64 @@
+import { publicName } from "../accounts/users.js";
+import { emitTo } from "../platform/realtime.js";
+import { resolveAudiences } from "./audience.js";
+import { notifications } from "./tables.js";
+import { presentNotification } from "./wording.js";
+
+// Keeps a statement under the limit on bound parameters.
+const ROWS_PER_INSERT = 1000;
+
+function emitChanged(ctx, members) {
+  emitTo(ctx, [...new Set([ctx.user, ...members].filter(Boolean).map(({ id }) => id))], "changed");
+}
+
+/** Tells these audiences' open screens, and the actor's other devices, to read again. */
+export async function announce(ctx, ...audiences) {
+  emitChanged(ctx, (await resolveAudiences(ctx, audiences)).flat());
+}
+
+function rowsFor(ctx, { to, kind, subject, values, once }, members) {
+  const [group] = kind.split(".");
+  return members
+    .filter((member) => member.id !== ctx.user?.id && !member.mutedGroups.includes(group))
+    .map((member) => ({
+      userId: member.id,
+      kind,
+      subject,
+      values: { actor: ctx.user ? publicName(ctx.user) : undefined, ...values },
+      talentId: member.actId,
+      actorUserId: ctx.user?.id,
+      onceKey: once && `${kind} ${subject.id} ${to.talentId ?? ""} ${once}`,
+      createdAt: ctx.clock.now(),
+    }));
+}
+
+/**
+ * Sends notices `{ to, kind, subject, values, once }` to everyone in `to` but the actor, and
+ * announces the change. Of notices with the same kind, subject, act and `once`, a user gets the first.
+ */
+export async function notify(ctx, ...notices) {
+  if (notices.length === 0) return;
+  const audiences = await resolveAudiences(
+    ctx,
+    notices.map(({ to }) => to),
+  );
+  const readers = new Map(audiences.flat().map((member) => [member.id, member]));
+  const rows = notices.flatMap((notice, position) => rowsFor(ctx, notice, audiences[position]));
+
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    const stored = await ctx.db
+      .insert(notifications)
+      .values(rows.slice(start, start + ROWS_PER_INSERT))
+      .onConflictDoNothing()
+      .returning();
+    for (const notification of stored) {
+      emitTo(
+        ctx,
+        [notification.userId],
+        "notification",
+        presentNotification(notification, readers.get(notification.userId)),
+      );
+    }
+  }
+  emitChanged(ctx, [...readers.values()]);
+}

@@ -1,0 +1,88 @@
+import { splitDeposit } from "@talent-booking/domain/settlement";
+import { and, eq, getTableColumns, or } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import { users } from "../accounts/tables.js";
+import { publicNameOf } from "../accounts/users.js";
+import { bookings } from "../bookings/tables.js";
+import { newestFirst, pageOf } from "../platform/paging.js";
+import { isPartyTo, mayActFor } from "../talent/authority.js";
+import { talents } from "../talent/tables.js";
+import { invoices, payouts, transfers } from "./tables.js";
+
+const bookingFacts = {
+  title: bookings.title,
+  performanceAt: bookings.performanceAt,
+  timeZone: bookings.timeZone,
+  stageName: talents.stageName,
+};
+
+const selectInvoices = (ctx) =>
+  ctx.db
+    .select({ ...getTableColumns(invoices), ...bookingFacts, organizerName: publicNameOf(users) })
+    .from(invoices)
+    .innerJoin(bookings, eq(bookings.id, invoices.bookingId))
+    .innerJoin(talents, eq(talents.id, invoices.talentId))
+    .innerJoin(users, eq(users.id, invoices.organizerId));
+
+const presentInvoice = (ctx, { cardLast4, ...invoice }) => ({
+  ...invoice,
+  ...splitDeposit(invoice.amount, invoice.depositBp),
+  total: invoice.amount + invoice.platformFee,
+  ...(ctx.user.id === invoice.organizerId && { cardLast4 }),
+});
+
+export const findInvoice = async (ctx, id) =>
+  presentInvoice(ctx, (await selectInvoices(ctx).where(eq(invoices.id, id)))[0]);
+
+export async function listInvoices(ctx, { talentId, cursor, limit }) {
+  const { after, order } = newestFirst(invoices.id, cursor);
+  const rows = await selectInvoices(ctx)
+    .where(and(isPartyTo(ctx.user, invoices), talentId && eq(invoices.talentId, talentId), after))
+    .orderBy(order)
+    .limit(limit + 1);
+  return pageOf(
+    rows,
+    limit,
+    ({ id }) => id,
+    (row) => presentInvoice(ctx, row),
+  );
+}
+
+const [net, commission] = ["net", "commission"].map((share) => alias(transfers, share));
+
+const selectPayouts = (ctx) =>
+  ctx.db
+    .select({
+      ...getTableColumns(payouts),
+      ...bookingFacts,
+      status: net.status,
+      transferRef: net.ref,
+      paidAt: net.paidAt,
+      commissionStatus: commission.status,
+    })
+    .from(payouts)
+    .innerJoin(bookings, eq(bookings.id, payouts.bookingId))
+    .innerJoin(talents, eq(talents.id, payouts.talentId))
+    .innerJoin(net, and(eq(net.bookingId, payouts.bookingId), eq(net.share, "net")))
+    .leftJoin(
+      commission,
+      and(eq(commission.bookingId, payouts.bookingId), eq(commission.share, "commission")),
+    );
+
+export const findPayout = async (ctx, bookingId) =>
+  (await selectPayouts(ctx).where(eq(payouts.bookingId, bookingId)))[0];
+
+/** A representative also keeps the lines on which they earned commission for an act that has left. */
+export const visiblePayouts = (user) =>
+  user.role === "representative"
+    ? or(mayActFor(user, payouts.talentId), eq(payouts.repUserId, user.id))
+    : mayActFor(user, payouts.talentId);
+
+export async function listPayouts(ctx, { talentId, cursor, limit }) {
+  const { after, order } = newestFirst(payouts.id, cursor);
+  const rows = await selectPayouts(ctx)
+    .where(and(visiblePayouts(ctx.user), talentId && eq(payouts.talentId, talentId), after))
+    .orderBy(order)
+    .limit(limit + 1);
+  return pageOf(rows, limit, ({ id }) => id);
+}

@@ -1,0 +1,54 @@
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  check,
+  customType,
+  date,
+  doublePrecision,
+  text,
+  timestamp,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { v7 } from "uuid";
+
+/** Version 7 ids sort by creation, so "newest first" needs no index of its own. */
+export const newId = v7;
+
+export const primaryId = () =>
+  uuid()
+    .primaryKey()
+    .$defaultFn(() => newId());
+
+export const instant = () => timestamp({ withTimezone: true, precision: 3 });
+
+export const money = () => bigint({ mode: "number" });
+
+export const bytes = customType({
+  dataType: () => "bytea",
+  fromDriver: (value) => Buffer.from(value),
+});
+
+export const textList = () =>
+  text()
+    .array()
+    .notNull()
+    .default(sql`'{}'`);
+
+/** `column in (...)` with the values written out, as constraints and partial indexes need. */
+export const isOneOf = (column, values) =>
+  sql`${column} in (${sql.raw(values.map((value) => `'${value}'`).join(", "))})`;
+
+export const oneOf = (name, column, values) => check(name, isOneOf(column, values));
+
+/** Where an event is and when it ends. Gigs, offers and bookings each have their own name for its start. */
+export const eventColumns = () => ({
+  endAt: instant().notNull(),
+  timeZone: text().notNull(),
+  firstDay: date().notNull(),
+  lastDay: date().notNull(),
+  venueName: text().notNull(),
+  cityId: text().notNull(),
+  city: text().notNull(),
+  lat: doublePrecision().notNull(),
+  lng: doublePrecision().notNull(),
+});

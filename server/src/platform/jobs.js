@@ -1,0 +1,129 @@
+import { and, eq, inArray, lte, sql } from "drizzle-orm";
+import { newId } from "./columns.js";
+import { afterCommit } from "./context.js";
+import { jobs } from "./tables.js";
+
+const POLL_MS = 500;
+const LEASE_MS = 5000;
+const MAX_RUNNING = 8;
+const MAX_BACKOFF_MS = 10 * 60_000;
+
+/** Sets jobs `{ kind, subjectId, runAt }`, due now by default. A kind has one job for each subject. */
+export async function schedule(ctx, ...wanted) {
+  if (wanted.length === 0) return;
+  const now = ctx.clock.now();
+  const rows = wanted.map(({ runAt = now, ...job }) => ({ ...job, runAt }));
+  await ctx.db
+    .insert(jobs)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: [jobs.kind, jobs.subjectId],
+      set: { runAt: sql`excluded.run_at`, failures: 0, lease: null },
+    });
+  if (rows.some(({ runAt }) => runAt <= now)) afterCommit(ctx, ctx.wakeJobs);
+}
+
+/**
+ * Runs due jobs, sharing them with other processes through short leases. A job runs at least once,
+ * so a handler `(ctx, subjectId)` checks the state again. It may return the Date to run next.
+ */
+export function createJobRunner(ctx, handlers) {
+  const running = new Map();
+  let timer;
+  let polling;
+  let pollAgain = false;
+
+  const later = (milliseconds) => new Date(+ctx.clock.now() + milliseconds);
+
+  function claim(lease) {
+    const due = ctx.db
+      .select({ kind: jobs.kind, subjectId: jobs.subjectId })
+      .from(jobs)
+      .where(lte(jobs.runAt, ctx.clock.now()))
+      .orderBy(jobs.runAt)
+      .limit(MAX_RUNNING - running.size)
+      .for("update", { skipLocked: true });
+    return ctx.db
+      .update(jobs)
+      .set({ lease, runAt: later(LEASE_MS) })
+      .where(sql`(${jobs.kind}, ${jobs.subjectId}) in ${due}`)
+      .returning();
+  }
+
+  async function run(job) {
+    const stillOurs = and(
+      eq(jobs.kind, job.kind),
+      eq(jobs.subjectId, job.subjectId),
+      eq(jobs.lease, job.lease),
+    );
+    const postpone = (runAt, failures) =>
+      ctx.db.update(jobs).set({ runAt, failures, lease: null }).where(stillOurs);
+    try {
+      const next = await handlers[job.kind](ctx, job.subjectId);
+      await (next instanceof Date ? postpone(next, 0) : ctx.db.delete(jobs).where(stillOurs));
+    } catch (err) {
+      ctx.log.warn(
+        { err, job: job.kind, subjectId: job.subjectId },
+        "job failed and will be retried",
+      );
+      await postpone(later(Math.min(MAX_BACKOFF_MS, 1000 * 2 ** job.failures)), job.failures + 1);
+    }
+  }
+
+  const logFault = (err) => ctx.log.error({ err }, "the job runner could not reach the database");
+
+  async function startDue() {
+    if (running.size > 0) {
+      const leases = [...running.keys()].map((job) => job.lease);
+      await ctx.db
+        .update(jobs)
+        .set({ runAt: later(LEASE_MS) })
+        .where(and(lte(jobs.runAt, later(LEASE_MS / 2)), inArray(jobs.lease, leases)));
+    }
+    if (running.size >= MAX_RUNNING) return;
+    for (const job of await claim(newId())) {
+      const finished = run(job)
+        .catch(logFault)
+        .finally(() => {
+          running.delete(job);
+          wake();
+        });
+      running.set(job, finished);
+    }
+  }
+
+  function wake() {
+    if (!timer) return;
+    pollAgain = Boolean(polling);
+    polling ??= startDue()
+      .catch(logFault)
+      .finally(() => {
+        polling = null;
+        if (pollAgain) wake();
+      });
+  }
+
+  return {
+    wake,
+    start() {
+      timer ??= setInterval(wake, POLL_MS);
+      wake();
+    },
+    /** Resolves once no job is due or running. */
+    async runDue() {
+      for (;;) {
+        await polling;
+        const wasIdle = running.size === 0;
+        await startDue();
+        if (wasIdle && running.size === 0 && !polling) return;
+        await Promise.all(running.values());
+      }
+    },
+    async stop() {
+      clearInterval(timer);
+      timer = undefined;
+      await polling;
+      await Promise.all(running.values());
+    },
+  };
+}

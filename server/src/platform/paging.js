@@ -1,0 +1,37 @@
+import { id } from "@talent-booking/domain/schemas/fields";
+import { desc, lt } from "drizzle-orm";
+import * as z from "zod";
+import { invalidField } from "./errors.js";
+
+export const pageQuery = z.object({
+  cursor: z.string().max(500).optional(),
+  limit: z.coerce.number().int().min(1).max(100).default(20),
+});
+
+export const pageShape = (item) =>
+  z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+
+/** The position that a cursor holds, checked against `schema`; undefined on the first page. */
+export function readCursor(cursor, schema) {
+  if (!cursor) return undefined;
+  try {
+    return schema.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
+  } catch {
+    throw invalidField("cursor", "invalid");
+  }
+}
+
+/** Makes a page from `limit + 1` rows: the extra row only tells that there is more. */
+export function pageOf(rows, limit, positionOf, present = (row) => row) {
+  const nextCursor =
+    rows.length > limit
+      ? Buffer.from(JSON.stringify(positionOf(rows[limit - 1]))).toString("base64url")
+      : null;
+  return { items: rows.slice(0, limit).map((row) => present(row)), nextCursor };
+}
+
+/** The `after` condition and the `order` of a list that runs newest first by its id column. */
+export function newestFirst(idColumn, cursor) {
+  const lastId = readCursor(cursor, id);
+  return { after: lastId && lt(idColumn, lastId), order: desc(idColumn) };
+}
