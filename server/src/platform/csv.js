@@ -2,7 +2,7 @@ import Papa from "papaparse";
 
 // Spreadsheets run a cell that starts with one of these. Negative numbers are left as numbers, and
 // text that already starts with the escaping quote is escaped again so that it reads back whole.
-const FORMULA = /^(?!-\d+(?:\.\d+)?$)'*[=+\-@\t\r＝＋－＠]/;
+const FORMULA = /^(?!-\d+(?:\.\d+)?$)'*[=+\-@\t\r\n＝＋－＠]/;
 
 // Without a byte order mark, Excel reads UTF-8 as the local code page.
 export const toCsv = (rows) => `\ufeff${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
