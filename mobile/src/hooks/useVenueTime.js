@@ -28,5 +28,10 @@ export function useVenueTime(name, timeZone) {
     print: (instant) => wallClockOf(instant, zone),
   });
   const { date, time } = bound.typed;
-  return { ...bound, zone, moments: date && time ? venueInstants(date, time, zone) : [] };
+  return {
+    ...bound,
+    zone,
+    moment: fromVenueTime(bound.typed, zone).value,
+    moments: date && time ? venueInstants(date, time, zone) : [],
+  };
 }

@@ -8,6 +8,7 @@ export default function RootStack() {
   useRememberLink();
   return (
     <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
+      <Stack.Screen name="index" />
       <Stack.Protected guard={stage === "ready"}>
         <Stack.Screen name="(stack)" />
       </Stack.Protected>

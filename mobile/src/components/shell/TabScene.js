@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { offstage } from "../../lib/platformStyles";
@@ -10,6 +11,11 @@ const SWIPE_DISTANCE = 60;
 export default function TabScene({ children }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  // Until a tab has changed its state, the router guesses its address, and guesses wrong.
+  useEffect(() => {
+    if (isFocused) navigation.setParams({});
+  }, [isFocused, navigation]);
+
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .hitSlop({ left: -DRAWER_EDGE })

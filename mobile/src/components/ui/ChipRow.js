@@ -5,7 +5,7 @@ import Row from "./Row";
 
 /** Chips that wrap, or with `scroll` one line of them that runs to the screen's edges. */
 export default function ChipRow({ scroll, ...props }) {
-  if (!scroll) return <Row wrap style={styles.wrapped} {...props} />;
+  if (!scroll) return <Row wrap rowGap={0} {...props} />;
   return (
     <ScrollView
       horizontal
@@ -19,7 +19,6 @@ export default function ChipRow({ scroll, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  wrapped: { rowGap: 0 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg, marginVertical: -space.xs },
   line: { paddingHorizontal: space.lg },
 });

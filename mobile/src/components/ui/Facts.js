@@ -6,7 +6,7 @@ import Row from "./Row";
 /** Short facts, each `{ icon, text }`. Empty ones are left out. */
 export default function Facts({ items, style }) {
   return (
-    <Row wrap gap={space.xs} style={[styles.facts, style]}>
+    <Row wrap gap={10} rowGap={space.xs} style={style}>
       {items
         .filter((item) => item?.text)
         .map(({ icon: Icon, text }, index) => (
@@ -22,7 +22,6 @@ export default function Facts({ items, style }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { columnGap: 10 },
   shrink: { flexShrink: 1 },
   icon: { flexShrink: 0 },
 });

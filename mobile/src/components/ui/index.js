@@ -25,6 +25,7 @@ export { default as PagedList } from "./PagedList";
 export { default as QueryBoundary } from "./QueryBoundary";
 export { default as Row } from "./Row";
 export { default as Screen } from "./Screen";
+export { default as ScreenBody } from "./ScreenBody";
 export { default as SearchBox } from "./SearchBox";
 export { default as SectionLabel } from "./SectionLabel";
 export { default as Segmented } from "./Segmented";

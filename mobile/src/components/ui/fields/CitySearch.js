@@ -49,7 +49,7 @@ export default function CitySearch({ label, hint, error, value, onChange, ref })
         ref={ref}
         label={label}
         placeholder={t("fields.searchCity")}
-        value={value ? [value.name, value.region].filter(Boolean).join(", ") : typed}
+        value={value ? [...new Set([value.name, value.region])].filter(Boolean).join(", ") : typed}
         onChangeText={type}
         invalid={Boolean(error)}
         autoCorrect={false}

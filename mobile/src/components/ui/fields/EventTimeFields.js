@@ -47,7 +47,7 @@ export default function EventTimeFields({ startName = "startAt", endName = "endA
       />
     </FieldFrame>
   );
-  const [[startAt], [endAt]] = [start.moments, end.moments];
+  const [startAt, endAt] = [start.moment, end.moment];
   const summary =
     endAt > startAt &&
     `${format.day(startAt, start.zone)} · ${format.hours(startAt, endAt, start.zone)}`;

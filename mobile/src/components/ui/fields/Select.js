@@ -1,6 +1,6 @@
 import { Picker } from "@react-native-picker/picker";
 import { StyleSheet, View } from "react-native";
-import { colors, sizes } from "../../../constants/tokens";
+import { sizes } from "../../../constants/tokens";
 import { pillStyles } from "./pillStyles";
 
 export default function Select({ label, options, value, onChange, invalid }) {
@@ -22,5 +22,5 @@ export default function Select({ label, options, value, onChange, invalid }) {
 }
 
 const styles = StyleSheet.create({
-  picker: { minHeight: sizes.control - 2, borderWidth: 0, backgroundColor: colors.card },
+  picker: { minHeight: sizes.control - 2, borderWidth: 0, backgroundColor: "transparent" },
 });

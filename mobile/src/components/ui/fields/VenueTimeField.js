@@ -12,10 +12,10 @@ export default function VenueTimeField({ name, label, hint, timeZone }) {
   const { t } = useTranslation();
   const format = useFormat();
   const venueTime = useVenueTime(name, timeZone);
-  const { typed, enter, error, moments, zone } = venueTime;
-  const moment = moments.length === 1 && format.moment(moments[0], zone);
+  const { typed, enter, error, moment, zone } = venueTime;
+  const inWords = moment && format.moment(moment, zone);
   return (
-    <FieldFrame label={label} hint={[moment, hint].filter(Boolean).join(" · ")} error={error}>
+    <FieldFrame label={label} hint={[inWords, hint].filter(Boolean).join(" · ")} error={error}>
       <Row>
         {["date", "time"].map((mode) => (
           <Column key={mode} grow>
