@@ -1,0 +1,56 @@
+import { test as base, expect } from "@playwright/test";
+import { MINUTE } from "@talent-booking/domain/time";
+import { startSession } from "../../server/src/accounts/sessions.js";
+import { startMarketplace } from "../../server/test/support/marketplace.js";
+
+// Chromium itself logs refused and failed requests, which tests bring about on purpose.
+const NETWORK_NOISE = /status of 4\d\d|net::ERR_|^WebSocket connection to/;
+
+export const test = base.extend({
+  marketEnv: [{}, { option: true }],
+
+  /** The real server on a fresh database, serving the built web app. */
+  market: async ({ marketEnv }, use) => {
+    const market = await startMarketplace({ backgroundJobs: true, env: marketEnv });
+    await use(market);
+    await market.close();
+  },
+
+  /** Opens the app on a new device, as `person` or with null signed out. Console errors fail the test. */
+  openAs: async ({ browser, market }, use) => {
+    const contexts = [];
+    const errors = [];
+
+    async function storageFor(person) {
+      const { token, refreshToken } = await startSession(market.ctx, person.id);
+      const tokens = { name: "session-tokens", value: JSON.stringify({ token, refreshToken }) };
+      return { cookies: [], origins: [{ origin: market.url, localStorage: [tokens] }] };
+    }
+
+    await use(async (person, path = "/", options = {}) => {
+      const context = await browser.newContext({
+        baseURL: market.url,
+        storageState: person ? await storageFor(person) : undefined,
+        ...options,
+      });
+      contexts.push(context);
+      if (Math.abs(market.clock.now() - Date.now()) > MINUTE) {
+        await context.clock.setSystemTime(market.clock.now());
+      }
+      const page = await context.newPage();
+      page.on("pageerror", (error) => errors.push(error.stack));
+      page.on("console", (message) => {
+        if (message.type() === "error" && !NETWORK_NOISE.test(message.text())) {
+          errors.push(message.text());
+        }
+      });
+      await page.goto(path);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors, "errors in the browser's console").toEqual([]);
+  },
+});
+
+export { expect };
