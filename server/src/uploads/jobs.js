@@ -1,0 +1,3 @@
+import { removeIfUnused } from "./storage.js";
+
+export default { "uploads.review": removeIfUnused };

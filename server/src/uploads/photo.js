@@ -1,0 +1,38 @@
+import { PHOTO_SIDE } from "@talent-booking/domain/photos";
+import sharp from "sharp";
+import { Refusal } from "../platform/errors.js";
+
+const MAX_MEGAPIXELS = 64;
+
+// Told by the first bytes, so that a file of any other kind never reaches a decoder.
+const READABLE = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP|.{4}ftypavi[fs])/s;
+const HEIC = /^.{4}ftyp(hei[cmsx]|hev[cmsx]|m[is]f1)/s;
+const SVG = /<svg[\s>]/i;
+
+function requireReadable(file) {
+  const start = file.toString("latin1", 0, 1024);
+  if (READABLE.test(start)) return;
+  if (HEIC.test(start)) throw new Refusal(400, "photo_is_heic");
+  throw new Refusal(400, SVG.test(start) ? "photo_is_svg" : "not_a_photo");
+}
+
+function refuseDamaged() {
+  throw new Refusal(400, "photo_damaged");
+}
+
+/** The file as an upright JPEG of bounded size. Only pixels are kept, so no location survives. */
+export async function cleanPhoto(file) {
+  requireReadable(file);
+  const image = sharp(file, { limitInputPixels: false, failOn: "error" });
+  const { width, height } = await image.metadata().catch(refuseDamaged);
+  if (width * height > MAX_MEGAPIXELS * 1e6)
+    throw new Refusal(413, "too_many_pixels", { max: MAX_MEGAPIXELS });
+  const data = await image
+    .autoOrient()
+    .resize(PHOTO_SIDE, PHOTO_SIDE, { fit: "inside", withoutEnlargement: true })
+    .flatten({ background: "white" })
+    .jpeg({ quality: 82 })
+    .toBuffer()
+    .catch(refuseDamaged);
+  return { data, contentType: "image/jpeg" };
+}
