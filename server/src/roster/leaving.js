@@ -1,0 +1,18 @@
+import { and, eq } from "drizzle-orm";
+import { linkIsActive, mayActFor } from "../talent/authority.js";
+import { ENDED, endLink } from "./ending.js";
+import { rosterLinks } from "./tables.js";
+
+export default {
+  async close(ctx, { userId }) {
+    await ctx.db
+      .update(rosterLinks)
+      .set(ENDED)
+      .where(and(eq(rosterLinks.repUserId, userId), eq(rosterLinks.status, "invited")));
+    const links = await ctx.db
+      .select({ talentId: rosterLinks.talentId })
+      .from(rosterLinks)
+      .where(and(linkIsActive, mayActFor(ctx.user, rosterLinks.talentId)));
+    for (const { talentId } of links) await endLink(ctx, talentId);
+  },
+};
