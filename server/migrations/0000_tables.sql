@@ -220,6 +220,46 @@ CREATE TABLE "notifications" (
 	"read_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"organizer_id" uuid NOT NULL,
+	"talent_id" uuid NOT NULL,
+	"gig_id" uuid,
+	"thread_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"event_date" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"time_zone" text NOT NULL,
+	"first_day" date NOT NULL,
+	"last_day" date NOT NULL,
+	"venue_name" text NOT NULL,
+	"city_id" text NOT NULL,
+	"city" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"details" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"status" text DEFAULT 'sent' NOT NULL,
+	"counter_amount" bigint,
+	"counter_note" text DEFAULT '' NOT NULL,
+	"countered_by_user_id" uuid,
+	"countered_at" timestamp (3) with time zone,
+	"rep_user_id" uuid,
+	"commission_bp" integer,
+	"ended_by_user_id" uuid,
+	"ended_at" timestamp (3) with time zone,
+	"end_reason" text,
+	"decline_reason" text DEFAULT '' NOT NULL,
+	"booking_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "offers_status" CHECK ("offers"."status" in ('sent', 'countered', 'accepted', 'declined', 'withdrawn', 'expired')),
+	CONSTRAINT "offers_end_reason" CHECK ("offers"."end_reason" in ('timed_out', 'filled', 'gig_changed', 'gig_cancelled', 'already_booked', 'act_left', 'organizer_left')),
+	CONSTRAINT "offers_amounts" CHECK ("offers"."amount" > 0 and "offers"."counter_amount" > 0),
+	CONSTRAINT "offers_expiry" CHECK ("offers"."expires_at" <= "offers"."event_date")
+);
+--> statement-breakpoint
 CREATE TABLE "cards" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"gateway" text NOT NULL,
@@ -449,6 +489,13 @@ ALTER TABLE "threads" ADD CONSTRAINT "threads_organizer_id_users_id_fk" FOREIGN 
 ALTER TABLE "threads" ADD CONSTRAINT "threads_talent_id_talents_id_fk" FOREIGN KEY ("talent_id") REFERENCES "public"."talents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gigs" ADD CONSTRAINT "gigs_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_talent_id_talents_id_fk" FOREIGN KEY ("talent_id") REFERENCES "public"."talents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_gig_id_gigs_id_fk" FOREIGN KEY ("gig_id") REFERENCES "public"."gigs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_countered_by_user_id_users_id_fk" FOREIGN KEY ("countered_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_rep_user_id_users_id_fk" FOREIGN KEY ("rep_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_ended_by_user_id_users_id_fk" FOREIGN KEY ("ended_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -488,6 +535,11 @@ CREATE INDEX "gigs_organizer_id_id_index" ON "gigs" USING btree ("organizer_id",
 CREATE INDEX "notifications_user_id_id_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("user_id","once_key") WHERE "notifications"."once_key" is not null;--> statement-breakpoint
+CREATE INDEX "offers_organizer_id_id_index" ON "offers" USING btree ("organizer_id","id");--> statement-breakpoint
+CREATE INDEX "offers_talent_id_id_index" ON "offers" USING btree ("talent_id","id");--> statement-breakpoint
+CREATE INDEX "offers_organizer_id_expires_at_index" ON "offers" USING btree ("organizer_id","expires_at") WHERE "offers"."status" in ('sent', 'countered');--> statement-breakpoint
+CREATE INDEX "offers_talent_id_expires_at_index" ON "offers" USING btree ("talent_id","expires_at") WHERE "offers"."status" in ('sent', 'countered');--> statement-breakpoint
+CREATE INDEX "offers_gig_id_index" ON "offers" USING btree ("gig_id");--> statement-breakpoint
 CREATE INDEX "cards_user_id_index" ON "cards" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "charges_one_live" ON "charges" USING btree ("booking_id") WHERE "charges"."status" <> 'failed';--> statement-breakpoint
 CREATE INDEX "charges_booking_id_index" ON "charges" USING btree ("booking_id");--> statement-breakpoint

@@ -1,0 +1,3 @@
+import { runOfferTimer } from "./timers.js";
+
+export default { "offers.timer": runOfferTimer };
