@@ -426,6 +426,25 @@ CREATE TABLE "roster_links" (
 	CONSTRAINT "roster_links_rate" CHECK ("roster_links"."commission_bp" between 0 and 5000)
 );
 --> statement-breakpoint
+CREATE TABLE "support_conversations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"booking_id" uuid,
+	"topic" text NOT NULL,
+	"status" text NOT NULL,
+	"active_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "support_conversations_status" CHECK ("support_conversations"."status" in ('waiting', 'answered', 'closed'))
+);
+--> statement-breakpoint
+CREATE TABLE "support_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"from_staff" boolean NOT NULL,
+	"text" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "talents" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_user_id" uuid,
@@ -512,6 +531,10 @@ ALTER TABLE "act_activity" ADD CONSTRAINT "act_activity_talent_id_talents_id_fk"
 ALTER TABLE "act_activity" ADD CONSTRAINT "act_activity_actor_user_id_users_id_fk" FOREIGN KEY ("actor_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roster_links" ADD CONSTRAINT "roster_links_rep_user_id_users_id_fk" FOREIGN KEY ("rep_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roster_links" ADD CONSTRAINT "roster_links_talent_id_talents_id_fk" FOREIGN KEY ("talent_id") REFERENCES "public"."talents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_conversations" ADD CONSTRAINT "support_conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_conversations" ADD CONSTRAINT "support_conversations_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_messages" ADD CONSTRAINT "support_messages_conversation_id_support_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."support_conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_messages" ADD CONSTRAINT "support_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "talents" ADD CONSTRAINT "talents_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_talent_id_talents_id_fk" FOREIGN KEY ("talent_id") REFERENCES "public"."talents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -529,8 +552,9 @@ CREATE INDEX "bookings_talent_id_status_index" ON "bookings" USING btree ("talen
 CREATE INDEX "bookings_talent_id_end_at_index" ON "bookings" USING btree ("talent_id","end_at");--> statement-breakpoint
 CREATE INDEX "bookings_talent_id_last_day_index" ON "bookings" USING btree ("talent_id","last_day");--> statement-breakpoint
 CREATE INDEX "bookings_rep_user_id_index" ON "bookings" USING btree ("rep_user_id");--> statement-breakpoint
-CREATE INDEX "threads_organizer_id_active_at_index" ON "threads" USING btree ("organizer_id","active_at");--> statement-breakpoint
-CREATE INDEX "threads_talent_id_active_at_index" ON "threads" USING btree ("talent_id","active_at");--> statement-breakpoint
+CREATE INDEX "messages_images" ON "messages" USING btree ("image_url") WHERE "messages"."image_url" is not null;--> statement-breakpoint
+CREATE INDEX "threads_organizer_id_active_at_id_index" ON "threads" USING btree ("organizer_id","active_at","id");--> statement-breakpoint
+CREATE INDEX "threads_talent_id_active_at_id_index" ON "threads" USING btree ("talent_id","active_at","id");--> statement-breakpoint
 CREATE INDEX "gigs_organizer_id_id_index" ON "gigs" USING btree ("organizer_id","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_id_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
@@ -554,5 +578,9 @@ CREATE INDEX "jobs_run_at_index" ON "jobs" USING btree ("run_at");--> statement-
 CREATE INDEX "act_activity_talent_id_id_index" ON "act_activity" USING btree ("talent_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "roster_links_one_representative" ON "roster_links" USING btree ("talent_id") WHERE "roster_links"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "roster_links_rep_user_id_status_talent_id_index" ON "roster_links" USING btree ("rep_user_id","status","talent_id");--> statement-breakpoint
+CREATE INDEX "support_conversations_user_id_id_index" ON "support_conversations" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "support_conversations_status_id_index" ON "support_conversations" USING btree ("status","id");--> statement-breakpoint
+CREATE INDEX "support_conversations_booking_id_index" ON "support_conversations" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "support_messages_conversation_id_id_index" ON "support_messages" USING btree ("conversation_id","id");--> statement-breakpoint
 CREATE INDEX "uploads_owner_user_id_index" ON "uploads" USING btree ("owner_user_id");--> statement-breakpoint
 CREATE INDEX "uploads_talent_id_index" ON "uploads" USING btree ("talent_id");

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import {
   bigint,
   boolean,
@@ -31,8 +32,8 @@ export const threads = pgTable(
     activeAt: instant().notNull(),
   },
   (thread) => [
-    index().on(thread.organizerId, thread.activeAt),
-    index().on(thread.talentId, thread.activeAt),
+    index().on(thread.organizerId, thread.activeAt, thread.id),
+    index().on(thread.talentId, thread.activeAt, thread.id),
   ],
 );
 
@@ -43,6 +44,7 @@ export const messages = pgTable(
     threadId: uuid()
       .notNull()
       .references(() => threads.id),
+    // 1, 2, 3... within the thread. Clocks cannot order messages, nor show that one is missing.
     seq: bigint({ mode: "number" }).notNull(),
     senderId: uuid()
       .notNull()
@@ -55,6 +57,9 @@ export const messages = pgTable(
   (message) => [
     unique("messages_order").on(message.threadId, message.seq),
     unique("messages_sent_once").on(message.senderId, message.clientTempId),
+    index("messages_images")
+      .on(message.imageUrl)
+      .where(sql`${message.imageUrl} is not null`),
   ],
 );
 

@@ -1,0 +1,3 @@
+export default {
+  notifications: { support: { answered: { title: "Support answered you", body: "{{topic}}" } } },
+};

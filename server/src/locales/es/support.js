@@ -1,0 +1,5 @@
+export default {
+  notifications: {
+    support: { answered: { title: "Soporte te ha respondido", body: "{{topic}}" } },
+  },
+};

@@ -1,0 +1,201 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { test } from "node:test";
+import { NOTIFY_AFTER_MS } from "../src/chat/commands.js";
+import { makeThreadReadOnly } from "../src/chat/threads.js";
+import { assertHas, assertRefused } from "./support/assertions.js";
+import { useMarketplace } from "./support/useMarketplace.js";
+
+const market = await useMarketplace();
+
+/** A person with an open socket, who records what it hears. */
+async function online(person, threadId) {
+  const socket = await market.connect(person);
+  const heard = [];
+  socket.on("message:new", ({ text }) => heard.push(text));
+  const emit = (event, payload) => socket.emitWithAck(event, { threadId, ...payload });
+  return {
+    ...person,
+    socket,
+    emit,
+    say: (text, more) => emit("message:send", { clientTempId: randomUUID(), text, ...more }),
+    // An answer on this socket comes after everything that was broadcast to it before.
+    heard: () => emit("typing", { threadId: randomUUID() }).then(() => heard),
+    thread: () => person.get(`/threads/${threadId}`),
+    messages: async () => (await person.get(`/threads/${threadId}/messages?limit=100`)).items,
+  };
+}
+
+async function openChat(talent) {
+  const parties = { organizer: await market.organizer(), act: talent ?? (await market.talent()) };
+  const { id, threadId } = await market.book({ ...parties, to: "draft" });
+  return {
+    bookingId: id,
+    threadId,
+    organizer: await online(parties.organizer, threadId),
+    act: await online(parties.act, threadId),
+  };
+}
+
+const textsOf = (messages) => messages.map(({ text }) => text);
+
+test("a message is acknowledged, delivered live and listed", async () => {
+  const { organizer, act, threadId, bookingId } = await openChat();
+  const delivery = once(act.socket, "message:new");
+  const sent = await organizer.say(" <b>Load-in</b> at 5 ", { clientTempId: "first" });
+  assertHas(sent, {
+    threadId,
+    senderId: organizer.id,
+    senderName: "Lakeside Events",
+    text: "<b>Load-in</b> at 5",
+    imageUrl: null,
+    readBy: [],
+    clientTempId: "first",
+  });
+  assert.deepEqual(await delivery, [sent]);
+  assert.deepEqual(await act.messages(), [sent]);
+  assertHas((await act.get("/threads")).items[0], {
+    id: threadId,
+    subject: { type: "booking", id: bookingId },
+    unreadCount: 1,
+    lastMessage: { senderId: organizer.id, text: sent.text, imageUrl: null },
+  });
+});
+
+test("A, B, C with B's acknowledgement lost arrive once each, in order", async () => {
+  const { organizer, act, threadId } = await openChat();
+  const send = (sender, text) => sender.say(text, { clientTempId: text });
+  await send(act, "A");
+  const original = await send(act, "B");
+  const reconnected = await online(act, threadId);
+  const [repeat] = await Promise.all([send(reconnected, "B"), send(reconnected, "C")]);
+  assert.deepEqual(repeat, original);
+  assert.deepEqual(await organizer.heard(), ["A", "B", "C"]);
+
+  await send(organizer, "A");
+  assert.deepEqual(textsOf(await act.messages()), ["A", "C", "B", "A"]);
+});
+
+test("bursts from both sides keep each sender's order, and page without gaps", async () => {
+  const { organizer, act, threadId } = await openChat();
+  const burst = (prefix) => Array.from({ length: 25 }, (_, index) => `${prefix}${index}`);
+  await Promise.all([
+    ...burst("o").map((text) => organizer.say(text)),
+    ...burst("a").map((text) => act.say(text)),
+  ]);
+  const texts = [];
+  for (let cursor = ""; cursor !== null;) {
+    const page = await act.get(`/threads/${threadId}/messages?cursor=${cursor}`);
+    texts.unshift(...textsOf(page.items).reverse());
+    cursor = page.nextCursor;
+  }
+  for (const prefix of ["o", "a"]) {
+    assert.deepEqual(
+      texts.filter((text) => text.startsWith(prefix)),
+      burst(prefix),
+    );
+  }
+});
+
+test("reading ticks messages and clears the counts; writing alone does not", async () => {
+  const { organizer, act, threadId } = await openChat();
+  const first = await organizer.say("One");
+  await organizer.say("Two");
+  await act.say("Written offline");
+  assert.equal((await act.thread()).unreadCount, 2);
+  assert.equal((await act.get("/me/badges")).chats, 1);
+
+  const tick = once(organizer.socket, "read");
+  await act.emit("read", { seq: first.seq });
+  assert.deepEqual(await tick, [{ threadId, userId: act.id, seq: 1 }]);
+  assert.deepEqual(
+    (await organizer.messages()).map(({ readBy }) => readBy),
+    [[], [], [act.id]],
+  );
+
+  await act.emit("read");
+  await act.emit("read", { seq: 0 });
+  await act.say("Caught up");
+  assert.equal((await act.thread()).unreadCount, 0);
+  assert.equal((await act.get("/me/badges")).chats, 0);
+});
+
+test("typing reaches the other side", async () => {
+  const { organizer, act, threadId } = await openChat();
+  const typing = once(act.socket, "typing");
+  organizer.socket.emit("typing", { threadId });
+  assert.deepEqual(await typing, [{ threadId, userId: organizer.id, name: "Lakeside Events" }]);
+});
+
+test("only a side that stays behind is notified, and only once", async () => {
+  const { organizer, act } = await openChat();
+  const notices = async (person) => {
+    await market.goTo(market.clock.now(), NOTIFY_AFTER_MS);
+    return (await person.get("/notifications")).items.filter(({ kind }) => kind === "chat.unread");
+  };
+  await organizer.say("Seen at once");
+  await act.emit("read");
+  assert.equal((await notices(act)).length, 0);
+  for (const text of ["Hello?", "Anyone?"]) {
+    await organizer.say(text);
+    assert.equal((await notices(act)).length, 1);
+  }
+  assert.equal((await notices(organizer)).length, 0);
+});
+
+test("bad events are refused, and the socket carries on", async () => {
+  const { act } = await openChat();
+  for (const [field, draft] of [
+    ["text", { text: "  " }],
+    ["text", { text: "x".repeat(4001) }],
+    ["text", { text: "a\0b" }],
+    ["clientTempId", { clientTempId: undefined }],
+    ["threadId", { threadId: "7" }],
+    ["imageUrl", { imageUrl: "https://example.com/pixel.png" }],
+  ]) {
+    assert.deepEqual(Object.keys((await act.say("Hi", draft)).error.fields), [field]);
+  }
+  act.socket.emit("read", null);
+  assert.equal((await act.socket.emitWithAck("message:send")).error.code, "invalid_input");
+  await act.say("Fine");
+  assert.deepEqual(textsOf(await act.messages()), ["Fine"]);
+});
+
+test("a stranger can neither read, write nor hear a thread", async () => {
+  const { organizer, threadId } = await openChat();
+  for (const person of [await market.talent(), await market.organizer()]) {
+    const stranger = await online(person, threadId);
+    await organizer.say("Private");
+    assert.equal((await stranger.say("Hi")).error.code, "not_found");
+    assert.equal((await stranger.emit("read")).error.code, "not_found");
+    assert.equal((await stranger.emit("typing")).error.code, "not_found");
+    await assertRefused(stranger.attempt.get(`/threads/${threadId}/messages`), 404);
+    assert.deepEqual((await stranger.get("/threads")).items, []);
+    assert.deepEqual(await stranger.heard(), []);
+  }
+});
+
+test("a read-only thread refuses new messages but still acknowledges old ones", async () => {
+  const { act, threadId } = await openChat();
+  const sent = await act.say("In time", { clientTempId: "early" });
+  await makeThreadReadOnly(market.ctx, threadId);
+  assert.equal((await act.say("Too late")).error.code, "thread_read_only");
+  assert.deepEqual(await act.say("In time", { clientTempId: "early" }), sent);
+  assert.equal((await act.thread()).readOnly, true);
+});
+
+test("a representative's chats are listed by activity, for one act or all", async () => {
+  const agent = await market.representative();
+  const older = await openChat(await market.managedAct(agent));
+  const newer = await openChat(await market.managedAct(agent, { stageName: "Moth" }));
+  await older.organizer.say("Bump");
+  const firstPage = await agent.get("/threads?limit=1");
+  const secondPage = await agent.get(`/threads?cursor=${firstPage.nextCursor}`);
+  const scoped = await agent.get(`/threads?talentId=${newer.act.talentId}`);
+  assert.deepEqual(
+    [firstPage, secondPage, scoped].map(({ items }) => items.map(({ id }) => id)),
+    [[older.threadId], [newer.threadId], [newer.threadId]],
+  );
+  assert.equal(scoped.items[0].lastMessage, null);
+});
