@@ -296,6 +296,8 @@ CREATE TABLE "invoices" (
 	"organizer_id" uuid NOT NULL,
 	"talent_id" uuid NOT NULL,
 	"number" text NOT NULL,
+	"organizer_name" text NOT NULL,
+	"stage_name" text NOT NULL,
 	"amount" bigint NOT NULL,
 	"platform_fee" bigint NOT NULL,
 	"deposit_bp" integer NOT NULL,

@@ -47,9 +47,9 @@ function tellBothSides(ctx, kind, { gig, talentId, stageName, amount, note }) {
 
 export function placeBid(ctx, gigId, { talentId, amount, message }) {
   return transact(ctx, async (ctx) => {
-    const act = await requireAct(ctx, talentId);
     // Shared, so that bids do not wait for each other, only for a change to the gig.
     const gig = await lockGig(ctx, gigId, { strength: "share" });
+    const act = await requireAct(ctx, talentId, { lock: true });
     if (gig.status !== "open") throw conflict("bidding_closed");
     await requireNoSlot(ctx, gig, act.id);
     const [bid] = await ctx.db

@@ -2,11 +2,12 @@ import { toPercent } from "@talent-booking/domain/money";
 import { id as idSchema } from "@talent-booking/domain/schemas/fields";
 import { bidAt, bidTable } from "@talent-booking/domain/states/bid";
 import { allowedActions } from "@talent-booking/domain/states/machine";
-import { and, asc, desc, eq, getTableColumns, inArray, sql } from "drizzle-orm";
+import { and, asc, desc, eq, getTableColumns, inArray, ne, sql } from "drizzle-orm";
 import * as z from "zod";
 import { users } from "../accounts/tables.js";
 import { publicNameOf } from "../accounts/users.js";
 import { overlapsBooking, overlapWarnings } from "../availability/labels.js";
+import { bookings } from "../bookings/tables.js";
 import { gigs } from "../gigs/tables.js";
 import { announce } from "../notifications/notify.js";
 import { found } from "../platform/errors.js";
@@ -30,12 +31,14 @@ function selectBids(ctx, where) {
       gig: { id, title, startAt, endAt, timeZone, venueName, city, bidDeadline, status },
       talent: actSummary,
       placedByName: publicNameOf(users),
+      bookingStatus: bookings.status,
       overlaps: overlapsBooking(bids.talentId, gigs.startAt, gigs.endAt),
     })
     .from(bids)
     .innerJoin(gigs, eq(gigs.id, bids.gigId))
     .innerJoin(talents, eq(talents.id, bids.talentId))
     .innerJoin(users, eq(users.id, bids.placedByUserId))
+    .leftJoin(bookings, eq(bookings.id, bids.bookingId))
     .where(and(visibleBids(ctx.user), where));
 }
 
@@ -62,11 +65,17 @@ export async function latestBids(ctx, gigId) {
   return new Map(rows.map((row) => [row.talentId, presentBid(ctx, row)]));
 }
 
-export async function listMyBids(ctx, { talentId, status, cursor, limit }) {
+const inState = ({ status, answered }) =>
+  and(
+    status && eq(bids.status, status),
+    answered === undefined ? undefined : (answered ? ne : eq)(bids.status, "pending"),
+  );
+
+export async function listMyBids(ctx, { talentId, cursor, limit, ...state }) {
   const { after, order } = newestFirst(bids.id, cursor);
   const rows = await selectBids(
     ctx,
-    and(talentId && eq(bids.talentId, talentId), status && eq(bids.status, status), after),
+    and(talentId && eq(bids.talentId, talentId), inState(state), after),
   )
     .orderBy(order)
     .limit(limit + 1);
@@ -113,7 +122,7 @@ async function markSeen(ctx, shown) {
 }
 
 /** The bids on a gig that this user may see. Showing a bid to the organizer marks it as seen. */
-export async function listGigBids(ctx, gigId, { sort, status, shortlisted, cursor, limit }) {
+export async function listGigBids(ctx, gigId, { sort, shortlisted, cursor, limit, ...state }) {
   const isOrganizer = ctx.user.role === "organizer";
   found(
     await ctx.db.$count(
@@ -123,10 +132,7 @@ export async function listGigBids(ctx, gigId, { sort, status, shortlisted, curso
   );
   const { after, order, positionOf } = sortedBy(sort, cursor);
   const onShortlist = isOrganizer && shortlisted ? eq(bids.shortlisted, true) : undefined;
-  const rows = await selectBids(
-    ctx,
-    and(eq(bids.gigId, gigId), status && eq(bids.status, status), onShortlist, after),
-  )
+  const rows = await selectBids(ctx, and(eq(bids.gigId, gigId), inState(state), onShortlist, after))
     .orderBy(...order)
     .limit(limit + 1);
   const page = pageOf(rows, limit, positionOf, (row) => presentBid(ctx, row));

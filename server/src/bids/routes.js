@@ -24,7 +24,10 @@ import {
 import { getBid, listGigBids, listMyBids } from "./queries.js";
 import { bidShape } from "./shapes.js";
 
-const bidsQuery = pageQuery.extend({ status: z.enum(BID_STATUSES).optional() });
+const bidsQuery = pageQuery.extend({
+  status: z.enum(BID_STATUSES).optional(),
+  answered: z.stringbool().optional(),
+});
 
 export default function bidRoutes(app) {
   app.get("/gigs/:id/bids", {

@@ -17,6 +17,7 @@ export const bidShape = z.object({
   endReason: z.string().nullable(),
   note: z.string().describe("The organizer's note on declining"),
   bookingId: z.string().nullable(),
+  bookingStatus: z.string().nullable(),
   seenAt: z.date().nullable(),
   createdAt: z.date(),
   shortlisted: z.boolean().optional().describe("Organizer only"),

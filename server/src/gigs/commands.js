@@ -5,6 +5,7 @@ import { bids } from "../bids/tables.js";
 import { bookings } from "../bookings/tables.js";
 import { eventOf } from "../cities/places.js";
 import { announce, notify } from "../notifications/notify.js";
+import { endGigOffers } from "../offers/ending.js";
 import { transact } from "../platform/context.js";
 import { conflict, invalidField, parseInput } from "../platform/errors.js";
 import { followSlots } from "./slots.js";
@@ -74,6 +75,7 @@ export function editGig(ctx, id, changes) {
     if (BID_PREMISES.some((field) => differs(gig, next, field))) {
       if (gig.slotsFilled > 0) throw conflict("gig_has_bookings");
       await endPendingBids(ctx, gig, "gig_changed");
+      await endGigOffers(ctx, gig, "gig_changed");
     }
     const edited = await moveGig(ctx, gig, "edit", "organizer", next);
     await followSlots(ctx, edited);
@@ -92,6 +94,7 @@ export function cancelGig(ctx, id) {
   return transact(ctx, async (ctx) => {
     const gig = await moveGig(ctx, await lockOwnGig(ctx, id), "cancel", "organizer");
     await endPendingBids(ctx, gig, "gig_cancelled");
+    await endGigOffers(ctx, gig, "gig_cancelled");
     await announce(ctx, { organizerId: gig.organizerId });
   });
 }

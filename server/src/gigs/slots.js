@@ -1,18 +1,21 @@
 import { and, eq, ne } from "drizzle-orm";
 import { endPendingBids } from "../bids/ending.js";
 import { bookings } from "../bookings/tables.js";
+import { endGigOffers } from "../offers/ending.js";
 import { conflict } from "../platform/errors.js";
 import { moveGig } from "./state.js";
 import { gigs } from "./tables.js";
 
 // Each of these takes a gig that the caller has locked.
 
-/** Gives a gig the status that its slots call for. Filling it answers every bid still waiting. */
+/** Gives a gig the status that its slots call for. Filling it answers every bid and offer still waiting. */
 export async function followSlots(ctx, gig) {
   const isFull = gig.slotsFilled === gig.slots;
   if (isFull === (gig.status === "filled")) return;
   await moveGig(ctx, gig, isFull ? "fill" : "vacate", "system");
-  if (isFull) await endPendingBids(ctx, gig, "filled");
+  if (!isFull) return;
+  await endPendingBids(ctx, gig, "filled");
+  await endGigOffers(ctx, gig, "filled");
 }
 
 async function countSlots(ctx, gig, slotsFilled) {
@@ -37,6 +40,7 @@ export async function takeSlot(ctx, gig, talentId) {
   if (gig.status === "cancelled") throw conflict("gig_cancelled");
   if (gig.status === "filled") throw conflict("gig_filled");
   await requireNoSlot(ctx, gig, talentId);
+  await endGigOffers(ctx, gig, "already_booked", talentId);
   await countSlots(ctx, gig, gig.slotsFilled + 1);
 }
 

@@ -1,5 +1,6 @@
 import { publicName } from "../accounts/users.js";
 import { emitTo } from "../platform/realtime.js";
+import { recordActivity } from "../roster/activity.js";
 import { resolveAudiences } from "./audience.js";
 import { notifications } from "./tables.js";
 import { presentNotification } from "./wording.js";
@@ -38,6 +39,7 @@ function rowsFor(ctx, { to, kind, subject, values, once }, members) {
  */
 export async function notify(ctx, ...notices) {
   if (notices.length === 0) return;
+  await recordActivity(ctx, notices);
   const audiences = await resolveAudiences(
     ctx,
     notices.map(({ to }) => to),

@@ -4,6 +4,7 @@ import { newId } from "../platform/columns.js";
 import { transact } from "../platform/context.js";
 import { conflict, Refusal } from "../platform/errors.js";
 import { schedule } from "../platform/jobs.js";
+import { recordChange } from "../roster/activity.js";
 import { requireAct } from "../talent/authority.js";
 import { tokenize } from "./gateways.js";
 import { payoutAccounts } from "./tables.js";
@@ -71,8 +72,10 @@ export async function saveActAccount(ctx, talentId, { accountNumber }) {
     const { ownerUserId } = await requireAct(ctx, talentId, { lock: true });
     const approved = !ownerUserId || ownerUserId === ctx.user.id;
     const account = await storeAccount(ctx, { ...saved, holderId: talentId, approved });
-    if (approved) await announce(ctx, { talentId });
-    else
+    if (approved) {
+      await recordChange(ctx, talentId, "account");
+      await announce(ctx, { talentId });
+    } else
       await notify(ctx, {
         to: { talentId },
         kind: "payments.account_proposed",

@@ -1,5 +1,7 @@
 import { platformFeeFor } from "@talent-booking/domain/settlement";
 import { and, eq, sql } from "drizzle-orm";
+import { users } from "../accounts/tables.js";
+import { publicNameOf } from "../accounts/users.js";
 import { invoiceCounters, invoices } from "./tables.js";
 
 /** A counter row, not a sequence: it rolls back with its transaction, so numbers have no gaps. */
@@ -17,13 +19,15 @@ async function nextNumber(ctx, organizerId) {
 
 export async function issueInvoice(
   ctx,
-  { id, organizerId, talentId, currency },
+  { id, organizerId, talentId, stageName, currency },
   { fee, depositBp },
 ) {
   const [invoice] = await ctx.db
     .insert(invoices)
     .values({
       bookingId: id,
+      stageName,
+      organizerName: sql`(select ${publicNameOf(users)} from ${users} where ${users.id} = ${organizerId})`,
       organizerId,
       talentId,
       currency,

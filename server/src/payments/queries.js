@@ -1,8 +1,6 @@
 import { splitDeposit } from "@talent-booking/domain/settlement";
 import { and, eq, getTableColumns, or } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import { users } from "../accounts/tables.js";
-import { publicNameOf } from "../accounts/users.js";
 import { bookings } from "../bookings/tables.js";
 import { newestFirst, pageOf } from "../platform/paging.js";
 import { isPartyTo, mayActFor } from "../talent/authority.js";
@@ -13,16 +11,13 @@ const bookingFacts = {
   title: bookings.title,
   performanceAt: bookings.performanceAt,
   timeZone: bookings.timeZone,
-  stageName: talents.stageName,
 };
 
 const selectInvoices = (ctx) =>
   ctx.db
-    .select({ ...getTableColumns(invoices), ...bookingFacts, organizerName: publicNameOf(users) })
+    .select({ ...getTableColumns(invoices), ...bookingFacts })
     .from(invoices)
-    .innerJoin(bookings, eq(bookings.id, invoices.bookingId))
-    .innerJoin(talents, eq(talents.id, invoices.talentId))
-    .innerJoin(users, eq(users.id, invoices.organizerId));
+    .innerJoin(bookings, eq(bookings.id, invoices.bookingId));
 
 const presentInvoice = (ctx, { cardLast4, ...invoice }) => ({
   ...invoice,
@@ -55,6 +50,7 @@ const selectPayouts = (ctx) =>
     .select({
       ...getTableColumns(payouts),
       ...bookingFacts,
+      stageName: talents.stageName,
       status: net.status,
       transferRef: net.ref,
       paidAt: net.paidAt,

@@ -66,6 +66,9 @@ export const invoices = pgTable(
       .notNull()
       .references(() => talents.id),
     number: text().notNull(),
+    // As they were at issue: an invoice outlives a rename or a deleted account.
+    organizerName: text().notNull(),
+    stageName: text().notNull(),
     amount: money().notNull(),
     platformFee: money().notNull(),
     depositBp: integer().notNull(),

@@ -5,6 +5,7 @@ import { placeOf, requireCity } from "../cities/places.js";
 import { announce } from "../notifications/notify.js";
 import { transact } from "../platform/context.js";
 import { invalidField } from "../platform/errors.js";
+import { recordChange } from "../roster/activity.js";
 import { requireAct } from "./authority.js";
 import { arrangeGallery } from "./gallery.js";
 import { talents } from "./tables.js";
@@ -53,6 +54,7 @@ export function changeProfile(ctx, talentId, { cityId, media, ...changes }) {
     if (!hasOrderedFees(act)) throw invalidField("feeMax", "belowMinimum");
     if (place && act.ownerUserId)
       await ctx.db.update(users).set(place).where(eq(users.id, act.ownerUserId));
+    await recordChange(ctx, talentId, "profile");
     await announce(ctx, { talentId });
   });
 }

@@ -4,6 +4,7 @@ import { io } from "socket.io-client";
 import { addStaff } from "../../src/accounts/staff.js";
 import { clientFor } from "../../src/demo/client.js";
 import { dealsOf } from "../../src/demo/deals.js";
+import { offersOf } from "../../src/demo/offers.js";
 import { peopleOf } from "../../src/demo/people.js";
 import { movableClock } from "../../src/platform/clock.js";
 import { readSettings } from "../../src/platform/settings.js";
@@ -29,6 +30,7 @@ export async function startMarketplace({ env, gateway, backgroundJobs = false } 
     ...server,
     ...peopleOf(server),
     ...dealsOf(server),
+    ...offersOf(server),
     url,
     clock,
     signedOut: clientFor(server),
