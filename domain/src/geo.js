@@ -1,6 +1,9 @@
 export const EARTH_RADIUS_KM = 6371.0088;
 export const MAX_RADIUS_KM = 20_000;
 
+/** Gigs are indexed in strips of latitude, each about 28 km tall. */
+export const STRIPS_PER_DEGREE = 4;
+
 const radians = (degrees) => (degrees * Math.PI) / 180;
 
 /** Great-circle distance between two `{ lat, lng }` points. */

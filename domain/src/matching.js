@@ -1,4 +1,4 @@
-import { distanceKm } from "./geo.js";
+import { distanceKm, MAX_RADIUS_KM } from "./geo.js";
 
 export const POINTS = { category: 40, distance: 30, budget: 30 };
 
@@ -28,3 +28,12 @@ export function scoreMatch(act, gig, origin = act) {
     budgetFit: fit,
   };
 }
+
+const ROUND_RADII_KM = [10, 25, 50, 80, 120, 160, 250, 400, 600, 1000, 2000, 5000, MAX_RADIUS_KM];
+const WIDENING_STEPS = 6;
+
+/** The radii worth offering to a search that reaches `reachKm`: the act's own, then round ones. */
+export const widerRadii = (reachKm, travelRadiusKm) =>
+  [travelRadiusKm, ...ROUND_RADII_KM.filter((km) => km > travelRadiusKm)]
+    .filter((km) => km > reachKm)
+    .slice(0, WIDENING_STEPS);

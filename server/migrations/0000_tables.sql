@@ -184,6 +184,21 @@ CREATE TABLE "favourites" (
 	CONSTRAINT "favourites_user_id_talent_id_pk" PRIMARY KEY("user_id","talent_id")
 );
 --> statement-breakpoint
+CREATE TABLE "gig_invitations" (
+	"gig_id" uuid NOT NULL,
+	"talent_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "gig_invitations_gig_id_talent_id_pk" PRIMARY KEY("gig_id","talent_id")
+);
+--> statement-breakpoint
+CREATE TABLE "gig_marks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"gig_id" uuid NOT NULL,
+	"mark" text NOT NULL,
+	CONSTRAINT "gig_marks_mark" CHECK ("gig_marks"."mark" in ('saved', 'hidden'))
+);
+--> statement-breakpoint
 CREATE TABLE "gigs" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"organizer_id" uuid NOT NULL,
@@ -209,6 +224,8 @@ CREATE TABLE "gigs" (
 	"slots_filled" integer DEFAULT 0 NOT NULL,
 	"status" text DEFAULT 'open' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"lat_strip" smallint GENERATED ALWAYS AS (floor(lat * 4)) STORED,
+	"search_text" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(title || ' ' || venue_name || ' ' || city || ' ' || description, NFKD), '[\u0300-\u036f]', '', 'g'))) STORED,
 	CONSTRAINT "gigs_status" CHECK ("gigs"."status" in ('open', 'closed', 'filled', 'cancelled')),
 	CONSTRAINT "gigs_slots" CHECK ("gigs"."slots_filled" between 0 and "gigs"."slots")
 );
@@ -516,6 +533,10 @@ ALTER TABLE "threads" ADD CONSTRAINT "threads_organizer_id_users_id_fk" FOREIGN 
 ALTER TABLE "threads" ADD CONSTRAINT "threads_talent_id_talents_id_fk" FOREIGN KEY ("talent_id") REFERENCES "public"."talents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_talent_id_talents_id_fk" FOREIGN KEY ("talent_id") REFERENCES "public"."talents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gig_invitations" ADD CONSTRAINT "gig_invitations_gig_id_gigs_id_fk" FOREIGN KEY ("gig_id") REFERENCES "public"."gigs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gig_invitations" ADD CONSTRAINT "gig_invitations_talent_id_talents_id_fk" FOREIGN KEY ("talent_id") REFERENCES "public"."talents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gig_marks" ADD CONSTRAINT "gig_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gig_marks" ADD CONSTRAINT "gig_marks_gig_id_gigs_id_fk" FOREIGN KEY ("gig_id") REFERENCES "public"."gigs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gigs" ADD CONSTRAINT "gigs_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -565,7 +586,11 @@ CREATE INDEX "bookings_rep_user_id_index" ON "bookings" USING btree ("rep_user_i
 CREATE INDEX "messages_images" ON "messages" USING btree ("image_url") WHERE "messages"."image_url" is not null;--> statement-breakpoint
 CREATE INDEX "threads_organizer_id_active_at_id_index" ON "threads" USING btree ("organizer_id","active_at","id");--> statement-breakpoint
 CREATE INDEX "threads_talent_id_active_at_id_index" ON "threads" USING btree ("talent_id","active_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "gig_marks_gig_id_user_id_index" ON "gig_marks" USING btree ("gig_id","user_id");--> statement-breakpoint
+CREATE INDEX "gig_marks_user_id_mark_id_index" ON "gig_marks" USING btree ("user_id","mark","id");--> statement-breakpoint
 CREATE INDEX "gigs_organizer_id_id_index" ON "gigs" USING btree ("organizer_id","id");--> statement-breakpoint
+CREATE INDEX "gigs_by_place" ON "gigs" USING btree ("lat_strip","lng","lat","category","currency","budget_min","budget_max","bid_deadline","first_day","last_day","start_at","id") WHERE "gigs"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "gigs_by_category_and_place" ON "gigs" USING btree ("category","lat_strip","lng","lat","currency","budget_min","budget_max","bid_deadline","first_day","last_day","start_at","id") WHERE "gigs"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "notifications_user_id_id_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("user_id","once_key") WHERE "notifications"."once_key" is not null;--> statement-breakpoint

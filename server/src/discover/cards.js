@@ -1,0 +1,53 @@
+import { is, sql, Column } from "drizzle-orm";
+import { availabilityOn } from "../availability/labels.js";
+import { bids } from "../bids/tables.js";
+import { gigColumns } from "../gigs/queries.js";
+import { gigShape } from "../gigs/shapes.js";
+import { gigs } from "../gigs/tables.js";
+import { scoreSql } from "./scoreSql.js";
+import { act } from "./search.js";
+import { given } from "./statementInput.js";
+import { gigMarks } from "./tables.js";
+
+const MAX_ACTS_ON_A_CARD = 12;
+
+/** "pending" or "accepted" if the act is in the running for the gig, else null. */
+export const liveBidStatus = (talentId, gigId) =>
+  sql`${sql`(select ${bids.status} from ${bids} where ${bids.gigId} = ${gigId} and ${bids.talentId} = ${talentId}
+    and ${bids.status} in ('pending', 'accepted') order by ${bids.id} desc limit 1)`}`;
+
+const actsWhere = (condition) => sql`(select coalesce(json_agg(standing), '[]') from (
+  select ${act.talentId}, ${act.stageName}, ${scoreSql(act, gigs)} as score,
+    ${availabilityOn(act.talentId, gigs)} as availability,
+    ${liveBidStatus(act.talentId, gigs.id)} as "bidStatus"
+  from ${act.rows} where ${condition}
+  order by score desc, ${act.talentId} limit ${sql.raw(String(MAX_ACTS_ON_A_CARD))}) as standing)`;
+
+const mark = sql`(select ${gigMarks.mark} from ${gigMarks}
+  where ${gigMarks.gigId} = ${gigs.id} and ${gigMarks.userId} = ${given("userId", "uuid")})`;
+
+// The gig is read through a subquery, where Drizzle accepts expressions but not columns.
+const gigFields = Object.fromEntries(
+  Object.keys(gigShape.shape).map((name) => {
+    const field = gigColumns[name];
+    return [name, is(field, Column) ? sql`${field}`.mapWith(field) : field];
+  }),
+);
+
+/**
+ * Whole cards for `page`, a subquery of `gig_id` and `position`, in its order. Each lists the
+ * search's acts that meet `actCondition`, best first.
+ */
+export const selectCards = (db, page, actCondition = sql`true`) =>
+  db
+    .select({
+      ...gigFields,
+      position: sql`page.position`,
+      mark: sql`${mark}`,
+      acts: sql`${actsWhere(actCondition)}`,
+    })
+    .from(
+      sql`(${page}) as page cross join lateral (select * from ${gigs} where ${gigs.id} = page.gig_id offset 0) as ${gigs}`,
+    );
+
+export const withBestScore = (card) => Object.assign(card, { score: card.acts[0]?.score ?? 0 });

@@ -1,0 +1,3 @@
+import { sendMatchAlerts } from "./alerts.js";
+
+export default { "discover.alerts": sendMatchAlerts };

@@ -1,0 +1,90 @@
+import { and, eq, sql } from "drizzle-orm";
+import { requireCity } from "../cities/places.js";
+import { prepared } from "../platform/context.js";
+import { mayActFor, requireAct } from "../talent/authority.js";
+import { talents } from "../talent/tables.js";
+import { givenRows } from "./statementInput.js";
+
+const MAX_WORDS = 8;
+
+export const PREFERENCE_TYPES = {
+  categories: "text[]",
+  feeMin: "bigint",
+  feeMax: "bigint",
+  currency: "text",
+  lat: "float8",
+  lng: "float8",
+  travelRadiusKm: "float8",
+  reachKm: "float8",
+};
+
+/** The acts of a search, inside a statement. */
+export const act = givenRows("act", { talentId: "uuid", stageName: "text", ...PREFERENCE_TYPES });
+
+/** A prepared statement for each variant that `build(db, variant)` is asked for. */
+export const preparedVariants = (name, build) => (ctx, variant, values) =>
+  prepared(`${name} ${Object.values(variant)}`, (db) => build(db, variant))(ctx, values);
+
+const selectSearchers = preparedVariants("searchers", (db, { role, named }) => {
+  const user = { role, id: sql.placeholder("userId"), talentId: sql.placeholder("ownActId") };
+  const { id, stageName, categories, feeMin, feeMax, currency, lat, lng, travelRadiusKm } = talents;
+  const preferences = { categories, feeMin, feeMax, currency, lat, lng, travelRadiusKm };
+  return db
+    .select({ talentId: id, stageName, ...preferences })
+    .from(talents)
+    .where(and(mayActFor(user, id), named ? eq(id, sql.placeholder("talentId")) : undefined));
+});
+
+/** The named act, or else every act that the user may act for. */
+async function searchers(ctx, talentId) {
+  const { role, id: userId, talentId: ownActId } = ctx.user;
+  const variant = { role, named: Boolean(talentId) };
+  const acts = await selectSearchers(ctx, variant, { userId, ownActId, talentId });
+  if (talentId && acts.length === 0) await requireAct(ctx, talentId);
+  return acts;
+}
+
+/** What stands in for the act's home, if anything. A representative's own position never does. */
+function originOf({ role }, { cityId, lat, lng }) {
+  if (role === "talent" && lat !== undefined) return { lat, lng };
+  if (!cityId) return undefined;
+  const city = requireCity(cityId);
+  return { lat: city.lat, lng: city.lng };
+}
+
+/** A bound is a venue date or an instant; the kind that it is not stays open. */
+function dateBound(bound, open) {
+  const isInstant = bound?.includes("T");
+  return [isInstant ? open : (bound ?? open), isInstant ? new Date(bound).toISOString() : open];
+}
+
+/** A query's acts, the `variant` of statement that it needs, and the `values` for its placeholders. */
+export async function readSearch(ctx, query) {
+  const origin = originOf(ctx.user, query);
+  const acts = (await searchers(ctx, query.talentId)).map((searcher) => ({
+    ...searcher,
+    ...origin,
+    reachKm: Math.min(searcher.travelRadiusKm, query.maxDistanceKm ?? Infinity),
+  }));
+  const [fromDay, fromInstant] = dateBound(query.from, "-infinity");
+  const [toDay, toInstant] = dateBound(query.to, "infinity");
+  return {
+    acts,
+    variant: {
+      severalActs: acts.length > 1,
+      byWords: Boolean(query.q),
+      freeOnly: Boolean(query.freeOnly),
+    },
+    values: {
+      act: JSON.stringify(acts),
+      userId: ctx.user.id,
+      now: ctx.clock.now().toISOString(),
+      words: query.q?.split(/\s+/, MAX_WORDS).join(" "),
+      minBudget: query.minBudget ?? 0,
+      fromDay,
+      fromInstant,
+      toDay,
+      toInstant,
+    },
+  };
+}

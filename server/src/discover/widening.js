@@ -1,0 +1,42 @@
+import { widerRadii } from "@talent-booking/domain/matching";
+import { and, sql } from "drizzle-orm";
+import { gigs } from "../gigs/tables.js";
+import { invalidField } from "../platform/errors.js";
+import { isNotHidden, isOnOffer, survivesCloserLook } from "./filters.js";
+import { distanceKmSql, liesInStrip, stripsAround } from "./geoSql.js";
+import { act, preparedVariants, readSearch } from "./search.js";
+import { given } from "./statementInput.js";
+
+const countBeyondReach = preparedVariants("widening", (db, variant) => {
+  const radiusKm = given("radiusKm", "float8");
+  const nearby = sql`select ${gigs.id} as gig_id, ${distanceKmSql(act, gigs)} as km from ${gigs}
+    where ${liesInStrip(gigs)} and ${isOnOffer}
+      and ${gigs.category} = coalesce(${given("category", "text")}, ${gigs.category}) offset 0`;
+  return db
+    .select({ count: sql`count(*)::int` })
+    .from(
+      sql`${act.rows} cross join lateral ${stripsAround(act, radiusKm)} cross join lateral (${nearby}) as nearby`,
+    )
+    .where(
+      and(
+        sql`km > ${act.reachKm} and km <= ${radiusKm}`,
+        isNotHidden(sql`gig_id`),
+        survivesCloserLook(variant, sql`nearby.gig_id`),
+      ),
+    );
+});
+
+/** The nearest wider radius that adds gigs to this search, or else the widest that was tried. */
+export async function suggestWidening(ctx, query) {
+  const { acts, variant, values } = await readSearch(ctx, query);
+  if (acts.length !== 1) throw invalidField("talentId", "required");
+  const [{ reachKm, travelRadiusKm }] = acts;
+  let widening = { radiusKm: travelRadiusKm, count: 0 };
+  for (const radiusKm of widerRadii(reachKm, travelRadiusKm)) {
+    const category = query.category ?? null;
+    const [{ count }] = await countBeyondReach(ctx, variant, { ...values, category, radiusKm });
+    widening = { radiusKm, count };
+    if (count > 0) break;
+  }
+  return { ...widening, addedKm: widening.radiusKm - reachKm };
+}
