@@ -1,3 +1,4 @@
+import { voidsBids } from "@talent-booking/domain/bidPremises";
 import { gigSchema } from "@talent-booking/domain/schemas/gigs";
 import { and, eq, inArray, ne, notInArray } from "drizzle-orm";
 import { endPendingBids } from "../bids/ending.js";
@@ -12,9 +13,6 @@ import { followSlots } from "./slots.js";
 import { gigNotice, lockOwnGig, moveGig, requireGigAction } from "./state.js";
 import { gigs } from "./tables.js";
 import { scheduleGigTimer } from "./timers.js";
-
-/** What a bid was made for. Changing any of it voids the bid. */
-const BID_PREMISES = ["startAt", "endAt", "venueName", "cityId", "lat", "lng", "currency"];
 
 const columnsOf = (input) => ({
   ...input,
@@ -72,7 +70,7 @@ export function editGig(ctx, id, changes) {
     if (next.slots < gig.slotsFilled)
       throw invalidField("slots", "atLeast", { min: gig.slotsFilled });
 
-    if (BID_PREMISES.some((field) => differs(gig, next, field))) {
+    if (voidsBids(gig, next)) {
       if (gig.slotsFilled > 0) throw conflict("gig_has_bookings");
       await endPendingBids(ctx, gig, "gig_changed");
       await endGigOffers(ctx, gig, "gig_changed");
