@@ -55,6 +55,8 @@ const STAGES = {
   app: () => inMobile("test"),
   native: () => inMobile("build:native"),
   browser: testInBrowser,
+  faults: () => node(["server/test/faults/run.js", "--kills=5"]),
+  package: () => node(testsIn("scripts/test")),
 };
 
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STAGES);

@@ -24,12 +24,13 @@ export const damaged = (file) => new OperatorError(`${file} is not a complete ba
 export async function* readBackup(file) {
   const source = (await open(file)).createReadStream();
   // A failure in either stream surfaces in the loop below.
-  const input = pipe(source, createGunzip(), () => {});
+  const lines = createInterface({ input: pipe(source, createGunzip(), () => {}) });
   try {
-    for await (const line of createInterface({ input })) yield JSON.parse(line);
+    for await (const line of lines) yield JSON.parse(line);
   } catch {
     throw damaged(file);
   } finally {
+    lines.close();
     source.destroy();
   }
 }

@@ -1,7 +1,10 @@
+import { resolve } from "node:path";
 import { json } from "node:stream/consumers";
 import { Command } from "commander";
 import { saveBackup } from "../backups/file.js";
 import { restoreBackup } from "../backups/restore.js";
+import { checkGateway } from "../payments/conformance.js";
+import { loadGateway } from "../payments/gateways.js";
 import { hasDatabase } from "../platform/database/open.js";
 import { OperatorError, readSettings } from "../platform/settings.js";
 import { version } from "../platform/version.js";
@@ -77,6 +80,24 @@ program
     for (const mismatch of mismatches) console.log(mismatch);
     console.log(`Audited ${placeOf(settings)}. Mismatches: ${mismatches.length}.`);
     if (mismatches.length > 0) process.exitCode = 1;
+  });
+
+program
+  .command("gateway")
+  .description("work with payment gateway modules")
+  .command("check <module>")
+  .description("test a gateway module against its provider's sandbox; exits 1 if it falls short")
+  .option("--card <number>", "a card that works", "4242424242424242")
+  .option("--declined-card <number>", "a card that saves, then is declined", "4000000000000002")
+  .option("--account <number>", "a payout account that works", "000123456789")
+  .option("--failing-account <number>", "an account that saves, then fails", "000111111116")
+  .option("--currency <code>", "the currency to use", "USD")
+  .action(async (module, sandbox) => {
+    const results = await checkGateway(() => loadGateway({ gateway: resolve(module) }), sandbox);
+    for (const { name, problem } of results) {
+      console.log(problem ? `FAILED  ${name}: ${problem}` : `ok      ${name}`);
+    }
+    if (results.some(({ problem }) => problem)) process.exitCode = 1;
   });
 
 export async function runCommand(args) {
