@@ -15,6 +15,8 @@ export const isOnOffer = sql`${gigs.status} = 'open'
   and ${gigs.lastDay} >= ${given("fromDay", "date")} and ${gigs.firstDay} <= ${given("toDay", "date")}
   and ${gigs.startAt} between ${given("fromInstant", "timestamptz")} and ${given("toInstant", "timestamptz")}`;
 
+export const isInCategory = sql`(${given("category", "text")} is null or ${gigs.category} = ${given("category", "text")})`;
+
 export const isNotHidden = (gigId) => sql`${gigId} not in (select ${gigMarks.gigId} from ${gigMarks}
   where ${gigMarks.userId} = ${given("userId", "uuid")} and ${gigMarks.mark} = 'hidden')`;
 

@@ -80,6 +80,7 @@ export async function readSearch(ctx, query) {
       userId: ctx.user.id,
       now: ctx.clock.now().toISOString(),
       words: query.q?.split(/\s+/, MAX_WORDS).join(" "),
+      category: query.category ?? null,
       minBudget: query.minBudget ?? 0,
       fromDay,
       fromInstant,

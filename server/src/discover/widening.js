@@ -2,7 +2,7 @@ import { widerRadii } from "@talent-booking/domain/matching";
 import { and, sql } from "drizzle-orm";
 import { gigs } from "../gigs/tables.js";
 import { invalidField } from "../platform/errors.js";
-import { isNotHidden, isOnOffer, survivesCloserLook } from "./filters.js";
+import { isInCategory, isNotHidden, isOnOffer, survivesCloserLook } from "./filters.js";
 import { distanceKmSql, liesInStrip, stripsAround } from "./geoSql.js";
 import { act, preparedVariants, readSearch } from "./search.js";
 import { given } from "./statementInput.js";
@@ -10,8 +10,7 @@ import { given } from "./statementInput.js";
 const countBeyondReach = preparedVariants("widening", (db, variant) => {
   const radiusKm = given("radiusKm", "float8");
   const nearby = sql`select ${gigs.id} as gig_id, ${distanceKmSql(act, gigs)} as km from ${gigs}
-    where ${liesInStrip(gigs)} and ${isOnOffer}
-      and ${gigs.category} = coalesce(${given("category", "text")}, ${gigs.category}) offset 0`;
+    where ${liesInStrip(gigs)} and ${isOnOffer} and ${isInCategory} offset 0`;
   return db
     .select({ count: sql`count(*)::int` })
     .from(
@@ -33,8 +32,7 @@ export async function suggestWidening(ctx, query) {
   const [{ reachKm, travelRadiusKm }] = acts;
   let widening = { radiusKm: travelRadiusKm, count: 0 };
   for (const radiusKm of widerRadii(reachKm, travelRadiusKm)) {
-    const category = query.category ?? null;
-    const [{ count }] = await countBeyondReach(ctx, variant, { ...values, category, radiusKm });
+    const [{ count }] = await countBeyondReach(ctx, variant, { ...values, radiusKm });
     widening = { radiusKm, count };
     if (count > 0) break;
   }
