@@ -166,7 +166,7 @@ test("the template imports as it is, in both languages", async () => {
   for (const language of ["en", "es"]) {
     const sheet = await readSheet(Buffer.from(toCsv(templateTable(translatorFor(language)))));
     assert.ok(sheet.columns.every(({ field }) => field));
-    assert.equal(planImport(sheet, { acts: [], t })[0].outcome, "create");
+    assert.equal((await planImport(sheet, { acts: [], t }))[0].outcome, "create");
   }
 });
 

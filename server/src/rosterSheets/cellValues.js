@@ -16,12 +16,12 @@ export const readName = (cell) => ({
   value: readText(cell).value.normalize().replace(/\s+/g, " "),
 });
 
-export const readList = (cell) => ({
-  value: readText(cell)
-    .value.split(/[,;|\n]/)
-    .map((item) => item.trim())
-    .filter(Boolean),
-});
+export function readList(cell) {
+  const items = String(cell)
+    .split(/[,;|\n]/)
+    .map((item) => item.trim());
+  return { value: [...new Set(items.filter(Boolean))] };
+}
 
 export function readRadius(cell, { title }) {
   const text = asTyped(cell);

@@ -49,10 +49,6 @@ const PATTERNS = Object.entries(TITLES).flatMap(([field, choices]) => {
   }));
 });
 
-export const FIELDS = Object.keys(TITLES);
-
-export const REQUIRED_FIELDS = ["stageName", "categories", "city"];
-
 const MAX_TITLE_LENGTH = 80;
 
 /** For each title, the field that it usually means, or null. No field is given twice. */

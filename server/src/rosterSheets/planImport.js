@@ -1,8 +1,11 @@
+import { setImmediate } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
+import { REQUIRED_SHEET_FIELDS } from "@talent-booking/domain/rosterSheets";
 import { readList, readName } from "./cellValues.js";
-import { REQUIRED_FIELDS } from "./columns.js";
 import { isFilled } from "./limits.js";
 import { readAct, usesDecimalCommas } from "./readAct.js";
+
+const ROWS_PER_TURN = 20;
 
 const NEW_ACT_DEFAULTS = { travelRadiusKm: 100, commissionPct: 0 };
 
@@ -12,7 +15,7 @@ const NO_VALUE = /^([-–—]+|n\/a)$/i;
 const nameKey = (name) => readName(name ?? "").value.toLowerCase();
 
 export const missingFields = (columns) =>
-  REQUIRED_FIELDS.filter((field) => !columns.some((column) => column.field === field));
+  REQUIRED_SHEET_FIELDS.filter((field) => !columns.some((column) => column.field === field));
 
 function byField(columns, cells) {
   const row = { cells: {}, titles: {} };
@@ -68,25 +71,26 @@ function planRow(row, namesakes, options) {
  * What importing each row would do to the roster's `acts`, writing nothing. `cityIds` holds the
  * answers to "which city?", by line.
  */
-export function planImport({ columns, rows }, { acts, cityIds = {}, t }) {
+export async function planImport({ columns, rows }, { acts, cityIds = {}, t }) {
   const unmatched = new Map();
   for (const act of acts) {
     const key = nameKey(act.stageName);
     unmatched.set(key, [...(unmatched.get(key) ?? []), act]);
   }
   const firstLines = new Map();
+  const resolved = new Map();
   const isComplete = missingFields(columns).length === 0;
   const actRows = rows
     .map(({ line, cells }) => ({ line, cells, row: byField(columns, cells) }))
     .filter(({ row }) => !(isComplete && isRemark(row)));
   const hasDecimalCommas = usesDecimalCommas(actRows.map(({ row }) => row));
 
-  return actRows.map(({ line, cells, row }) => {
+  function planLine({ line, cells, row }) {
     const key = nameKey(row.cells.stageName);
     const namesakes = unmatched.get(key) ?? [];
     const plan = {
       line,
-      ...planRow(row, namesakes, { chosenCityId: cityIds[line], hasDecimalCommas, t }),
+      ...planRow(row, namesakes, { chosenCityId: cityIds[line], hasDecimalCommas, resolved, t }),
     };
     const refuse = (fault) => ({ ...plan, outcome: "error", faults: [fault] });
 
@@ -101,5 +105,12 @@ export function planImport({ columns, rows }, { acts, cityIds = {}, t }) {
       namesakes.filter((act) => act !== plan.current),
     );
     return plan;
-  });
+  }
+
+  const plans = [];
+  for (const actRow of actRows) {
+    // A long file must not hold up other people's requests.
+    if (plans.push(planLine(actRow)) % ROWS_PER_TURN === 0) await setImmediate();
+  }
+  return plans;
 }

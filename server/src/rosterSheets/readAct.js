@@ -1,9 +1,9 @@
 import { describeIssue } from "@talent-booking/domain/problems";
+import { REQUIRED_SHEET_FIELDS } from "@talent-booking/domain/rosterSheets";
 import { commissionPct } from "@talent-booking/domain/schemas/fields";
 import { profileChangesSchema } from "@talent-booking/domain/schemas/talent";
 import { readCategories } from "./categoryNames.js";
 import * as read from "./cellValues.js";
-import { REQUIRED_FIELDS } from "./columns.js";
 import { currencyOfMark, markOfAmount, markOfTitle } from "./currencyMarks.js";
 import { readCity } from "./readCity.js";
 
@@ -52,8 +52,9 @@ function readCurrency({ cells, titles }, preferred) {
  * One row, given as `cells` and `titles` by field, as the `values` that it states and a sentence
  * for each of its `faults`. Empty cells state nothing. `current` is the act that it would update.
  */
-export function readAct(row, { current, chosenCityId, hasDecimalCommas, t }) {
+export function readAct(row, { hasDecimalCommas, t, ...context }) {
   const { cells } = row;
+  const { current } = context;
   const values = {};
   const faults = new Map();
 
@@ -75,13 +76,14 @@ export function readAct(row, { current, chosenCityId, hasDecimalCommas, t }) {
   }
   if (faults.size > 0) return { values, faults: [...faults.values()] };
 
-  for (const field of REQUIRED_FIELDS) if (!(field in cells)) take(field, { problem: "required" });
+  for (const field of REQUIRED_SHEET_FIELDS)
+    if (!(field in cells)) take(field, { problem: "required" });
   for (const [field, reader] of Object.entries(READERS)) {
     if (field in cells)
       values[field] = take(field, reader(cells[field], { title: row.titles[field], t }));
   }
 
-  const place = "city" in cells ? readCity(cells, { chosenCityId, current }) : {};
+  const place = "city" in cells ? readCity(cells, context) : {};
   const city = take(place.field, place);
   values.cityId = city?.id;
 

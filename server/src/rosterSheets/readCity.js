@@ -3,8 +3,11 @@ import { findCountry } from "../cities/regions.js";
 
 const MAX_CHOICES = 12;
 
-/** The city that a row's cells name, as `{ value }`, or as `{ field, problem, values, choices }`. */
-export function readCity(cells, { chosenCityId, current }) {
+/**
+ * The city that a row's cells name, as `{ value }`, or as `{ field, problem, values, choices }`.
+ * `resolved` remembers the names that earlier rows have looked up.
+ */
+export function readCity(cells, { chosenCityId, current, resolved }) {
   const chosen = findCity(chosenCityId);
   if (chosen) return { value: chosen };
 
@@ -12,9 +15,14 @@ export function readCity(cells, { chosenCityId, current }) {
   if ("country" in cells && !country) {
     return { field: "country", problem: "rosterSheets:unknownCountry" };
   }
+  const resolve = (text) => {
+    const key = `${country} ${text}`;
+    if (!resolved.has(key)) resolved.set(key, resolveCity(text, country));
+    return resolved.get(key);
+  };
   const name = String(cells.city);
-  const inRegion = "region" in cells ? resolveCity(`${name} ${cells.region}`, country) : undefined;
-  const { city, candidates } = inRegion?.candidates.length ? inRegion : resolveCity(name, country);
+  const inRegion = "region" in cells ? resolve(`${name} ${cells.region}`) : undefined;
+  const { city, candidates } = inRegion?.candidates.length ? inRegion : resolve(name);
   if (candidates.length === 0) {
     return { field: "city", problem: "rosterSheets:unknownCity", choices: [] };
   }

@@ -1,8 +1,9 @@
+import { MAX_SHEET_ACTS } from "@talent-booking/domain/rosterSheets";
 import { Refusal } from "../platform/errors.js";
 import { categoriesNamed } from "./categoryNames.js";
 import { recogniseColumns } from "./columns.js";
 import { likeliestTable } from "./header.js";
-import { MAX_ACTS, MAX_FILLED_ROWS } from "./limits.js";
+import { MAX_FILLED_ROWS } from "./limits.js";
 import { readCsv } from "./readCsv.js";
 import { readWorkbook } from "./readWorkbook.js";
 
@@ -25,8 +26,8 @@ export async function readSheet(bytes) {
   const repeatsHeader = ({ cells }) => top.every((title, column) => cells[column] === title);
   const rows = table.rows.slice(index).filter((row) => !(hasHeader && repeatsHeader(row)));
   if (rows.length === 0) throw new Refusal(400, "sheet_empty");
-  if (rows.length > MAX_ACTS || table.rows.length > MAX_FILLED_ROWS) {
-    throw new Refusal(413, "sheet_too_many_rows", { max: MAX_ACTS });
+  if (rows.length > MAX_SHEET_ACTS || table.rows.length > MAX_FILLED_ROWS) {
+    throw new Refusal(413, "sheet_too_many_rows", { max: MAX_SHEET_ACTS });
   }
 
   const titles = top.map((title) => (hasHeader ? String(title) : ""));
