@@ -40,10 +40,10 @@ export const ROLE_ICONS = {
 /** Each name is a key under `common:places` and, with a slash in front, an address. */
 export const DRAWER_ROWS = [
   { name: "home", icon: House },
-  { name: "profile", icon: CircleUserRound, role: "talent" },
-  { name: "representation", icon: Handshake, role: "talent" },
-  { name: "roster", icon: Users, role: "representative" },
-  { name: "calendar", icon: CalendarDays, role: "representative" },
+  { name: "profile", icon: CircleUserRound, roles: ["talent"] },
+  { name: "representation", icon: Handshake, roles: ["talent"] },
+  { name: "roster", icon: Users, roles: ["representative"] },
+  { name: "calendar", icon: CalendarDays, roles: ["talent", "representative"] },
   { name: "payments", icon: Wallet },
   { name: "help", icon: LifeBuoy },
   { name: "settings", icon: Settings },

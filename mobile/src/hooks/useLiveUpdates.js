@@ -7,7 +7,6 @@ import { useSocketEvent } from "./useSocketEvent";
 export function useLiveUpdates() {
   useEffect(keepSocketOpen, []);
   useSocketEvent("changed", refreshQueries);
-  useSocketEvent("notification", refreshQueries);
   // Whatever changed while the socket was down was never announced.
   useSocketEvent("connect", () => {
     serverAnswers.set(true);

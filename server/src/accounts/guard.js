@@ -8,8 +8,9 @@ export const ORGANIZERS = ["organizer"];
 export const TALENT_SIDE = ["talent", "representative"];
 export const REPRESENTATIVES = ["representative"];
 export const STAFF = ["support"];
-/** Includes staff, and users who have not chosen a role yet. */
-export const ANY_USER = [...ROLES, ...STAFF, null];
+/** Includes users who have not chosen a role yet. */
+export const APP_USERS = [...ROLES, null];
+export const ANY_USER = [...APP_USERS, ...STAFF];
 
 export const bearerToken = (headers) => headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
 

@@ -1,8 +1,11 @@
 import { randomUUID } from "node:crypto";
 import argon2 from "argon2";
-import { and, eq, isNull } from "drizzle-orm";
 import { conflict, Refusal } from "../platform/errors.js";
+import { limitFailures } from "../platform/rateLimits.js";
 import { users } from "./tables.js";
+import { findUserByEmail } from "./users.js";
+
+const GUESSES_PER_ADDRESS = { name: "password", max: 20, seconds: 900 };
 
 // OWASP's recommended setting for Argon2id.
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
@@ -28,13 +31,13 @@ export async function createUser(ctx, { password, ...account }) {
 }
 
 /** The id of the user with this address and password. An unknown address takes as long as a wrong password. */
-export async function checkPassword(ctx, { email, password }) {
-  const [user] = await ctx.db
-    .select()
-    .from(users)
-    .where(and(eq(users.email, email), isNull(users.deletionRequestedAt)));
-  const hash = user?.passwordHash ?? (await (decoyHash ??= hashPassword(randomUUID())));
-  if (!(await argon2.verify(hash, password.normalize("NFKC"))))
-    throw new Refusal(401, "wrong_credentials");
-  return user.id;
+export function checkPassword(ctx, { email, password }) {
+  return limitFailures(ctx, GUESSES_PER_ADDRESS, email, async () => {
+    const user = await findUserByEmail(ctx, email);
+    const hash = user?.passwordHash ?? (await (decoyHash ??= hashPassword(randomUUID())));
+    if (!(await argon2.verify(hash, password.normalize("NFKC")))) {
+      throw new Refusal(401, "wrong_credentials");
+    }
+    return user.id;
+  });
 }

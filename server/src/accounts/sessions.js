@@ -1,6 +1,8 @@
 import { DAY } from "@talent-booking/domain/time";
 import { and, eq, gt, inArray } from "drizzle-orm";
+import { afterCommit } from "../platform/context.js";
 import { Refusal } from "../platform/errors.js";
+import { roomOf } from "../platform/realtime.js";
 import { sessions } from "./tables.js";
 import { findActiveUser, presentUser } from "./users.js";
 
@@ -48,4 +50,9 @@ export async function renewSession(ctx, refreshToken) {
 export async function endSession(ctx, refreshToken) {
   const claims = ctx.tokens.read("refresh", refreshToken);
   if (claims) await ctx.db.delete(sessions).where(eq(sessions.id, claims.sid));
+}
+
+export async function endAllSessions(ctx, userId) {
+  await ctx.db.delete(sessions).where(eq(sessions.userId, userId));
+  afterCommit(ctx, () => ctx.sockets.in(roomOf(userId)).disconnectSockets(true));
 }

@@ -19,6 +19,7 @@ export const userShape = z.object({
   language: z.string(),
   mutedGroups: z.array(z.string()),
   createdAt: z.date(),
+  deletionRequestedAt: z.date().nullable(),
 });
 
 export const credentialsShape = z.object({
@@ -32,6 +33,10 @@ export const organizerShape = z.object({
   name: z.string(),
   paidCount: z.number(),
   cancelledCount: z.number(),
+});
+
+export const deletionShape = z.object({
+  obstacles: z.array(z.object({ code: z.string(), message: z.string() })),
 });
 
 export const configShape = z.object({

@@ -1,5 +1,14 @@
 import { ROLES } from "@talent-booking/domain/schemas/accounts";
-import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { instant, oneOf, primaryId, textList } from "../platform/columns.js";
 
 export const users = pgTable(
@@ -23,19 +32,46 @@ export const users = pgTable(
     cancelledCount: integer().notNull().default(0),
     createdAt: instant().notNull(),
     deletionRequestedAt: instant(),
+    // The acts to erase with a deleted account, noted before its roster links end.
+    departingActIds: textList(),
   },
   (user) => [oneOf("users_role", user.role, [...ROLES, "support"])],
 );
+
+const userId = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id);
 
 export const sessions = pgTable(
   "sessions",
   {
     id: primaryId(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userId(),
     generation: integer().notNull().default(0),
     expiresAt: instant().notNull(),
   },
   (session) => [index().on(session.userId)],
+);
+
+export const identities = pgTable(
+  "identities",
+  { issuer: text().notNull(), subject: text().notNull(), userId: userId() },
+  (identity) => [
+    primaryKey({ columns: [identity.issuer, identity.subject] }),
+    index().on(identity.userId),
+  ],
+);
+
+export const mailedCodes = pgTable(
+  "mailed_codes",
+  {
+    userId: userId(),
+    purpose: text().notNull(),
+    // Null until the code has been drawn and mailed.
+    codeHash: text(),
+    guesses: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (code) => [primaryKey({ columns: [code.userId, code.purpose] })],
 );

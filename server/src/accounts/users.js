@@ -4,7 +4,7 @@ import { prepared } from "../platform/context.js";
 import { talents } from "../talent/tables.js";
 import { users } from "./tables.js";
 
-const { passwordHash: _neverLoaded, ...userColumns } = getTableColumns(users);
+const { passwordHash: _hash, departingActIds: _acts, ...userColumns } = getTableColumns(users);
 
 const activeUserById = prepared("active_user_by_id", (db) =>
   db
@@ -16,6 +16,14 @@ const activeUserById = prepared("active_user_by_id", (db) =>
 
 /** The user as `ctx.user` holds it, unless the account is deleted. */
 export const findActiveUser = async (ctx, id) => (await activeUserById(ctx, { id }))[0];
+
+export async function findUserByEmail(ctx, email) {
+  const [user] = await ctx.db
+    .select()
+    .from(users)
+    .where(and(eq(users.email, email), isNull(users.deletionRequestedAt)));
+  return user;
+}
 
 /** The name by which others know a user. */
 export const publicName = (user) => user.organizationName ?? user.agencyName ?? user.displayName;

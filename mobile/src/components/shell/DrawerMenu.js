@@ -39,18 +39,20 @@ export default function DrawerMenu({ onClose }) {
         {isRepresentative ? <ActSwitcher onChosen={() => onClose()} /> : null}
         <Divider />
         <View style={styles.rows}>
-          {DRAWER_ROWS.filter(({ role }) => !role || role === user.role).map(({ name, icon }) => (
-            <DrawerRow
-              key={name}
-              icon={icon}
-              label={t(`places.${name}`)}
-              isActive={pathname === `/${name}`}
-              onPress={() => {
-                onClose();
-                openScreen(`/${name}`);
-              }}
-            />
-          ))}
+          {DRAWER_ROWS.filter(({ roles }) => !roles || roles.includes(user.role)).map(
+            ({ name, icon }) => (
+              <DrawerRow
+                key={name}
+                icon={icon}
+                label={t(`places.${name}`)}
+                isActive={pathname === `/${name}`}
+                onPress={() => {
+                  onClose();
+                  openScreen(`/${name}`);
+                }}
+              />
+            ),
+          )}
         </View>
       </ScrollView>
       <Divider />

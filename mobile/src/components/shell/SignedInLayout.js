@@ -2,11 +2,13 @@ import { Stack } from "expo-router";
 import { useAccountSync } from "../../hooks/useAccountSync";
 import { useChatSync } from "../../hooks/useChatSync";
 import { useLiveUpdates } from "../../hooks/useLiveUpdates";
+import { usePushNotifications } from "../../hooks/usePushNotifications";
 import { useResumeLink } from "../../hooks/useResumeLink";
 
 export default function SignedInLayout() {
   useAccountSync();
   useLiveUpdates();
+  usePushNotifications();
   useChatSync();
   useResumeLink();
   return (

@@ -5,6 +5,9 @@ import AppText from "./AppText";
 import Row from "./Row";
 import Touchable from "./Touchable";
 
+/** A dot is the name of a tone, or a style of its own. */
+const dotStyle = (dot) => (typeof dot === "string" ? { backgroundColor: tones[dot].text } : dot);
+
 export default function CalendarDay({ date, state, marking, onPress }) {
   const format = useFormat();
   const { dots = [], tone, label, selected } = marking ?? {};
@@ -32,10 +35,7 @@ export default function CalendarDay({ date, state, marking, onPress }) {
           {dots.slice(0, 3).map((dot, index) => (
             <View
               key={index}
-              style={[
-                styles.dot,
-                { backgroundColor: selected ? colors.onAccent : tones[dot].text },
-              ]}
+              style={[styles.dot, selected ? styles.dotOnSelected : dotStyle(dot)]}
             />
           ))}
         </Row>
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
   today: { borderWidth: 1, borderColor: colors.accent },
   selected: { backgroundColor: colors.accentText },
   dots: { position: "absolute", bottom: 4 },
+  dotOnSelected: { backgroundColor: colors.onAccent },
   dot: { width: 4, height: 4, borderRadius: 2 },
 });

@@ -1,0 +1,40 @@
+import { and, eq, inArray, or } from "drizzle-orm";
+import { gigs } from "../gigs/tables.js";
+import { announce } from "../notifications/notify.js";
+import { endBidsWhere } from "./ending.js";
+import { bids } from "./tables.js";
+
+export default {
+  async close(ctx, { userId, talentIds }) {
+    const ended = await endBidsWhere(ctx, inArray(bids.talentId, talentIds), "act_left");
+    const organizers = await ctx.db
+      .selectDistinct({ organizerId: gigs.organizerId })
+      .from(gigs)
+      .where(
+        inArray(
+          gigs.id,
+          ended.map(({ gigId }) => gigId),
+        ),
+      );
+    await announce(ctx, ...organizers);
+    // An act with an owner keeps its bids, but nobody is left to pay commission to.
+    await ctx.db
+      .update(bids)
+      .set({ repUserId: null, commissionBp: 0 })
+      .where(and(eq(bids.repUserId, userId), eq(bids.status, "pending")));
+  },
+
+  async erase(ctx, { userId, talentIds }) {
+    const ownGigs = ctx.db.select({ id: gigs.id }).from(gigs).where(eq(gigs.organizerId, userId));
+    await ctx.db
+      .update(bids)
+      .set({ message: "", note: "" })
+      .where(
+        or(
+          eq(bids.placedByUserId, userId),
+          inArray(bids.talentId, talentIds),
+          inArray(bids.gigId, ownGigs),
+        ),
+      );
+  },
+};

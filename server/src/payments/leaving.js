@@ -1,0 +1,19 @@
+import { and, eq, inArray, ne } from "drizzle-orm";
+import { cards, payoutAccounts, transfers } from "./tables.js";
+
+export default {
+  async obstacle(ctx, { userId, talentIds }) {
+    const owed = await ctx.db.$count(
+      transfers,
+      and(inArray(transfers.holderId, [userId, ...talentIds]), ne(transfers.status, "paid")),
+    );
+    return owed > 0 && "has_unsettled_money";
+  },
+
+  async erase(ctx, { userId, talentIds }) {
+    await ctx.db.delete(cards).where(eq(cards.userId, userId));
+    await ctx.db
+      .delete(payoutAccounts)
+      .where(inArray(payoutAccounts.holderId, [userId, ...talentIds]));
+  },
+};
