@@ -511,6 +511,8 @@ CREATE TABLE "talents" (
 	"performed_count" integer DEFAULT 0 NOT NULL,
 	"cancelled_count" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"name_words" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(array_remove(regexp_split_to_array(lower(regexp_replace(normalize(stage_name, NFKD), '[\u0300-\u036f]', '', 'g')), '[\s!-/:-@\[-`{-~\u00a1\u00bf\u2010-\u2027]+'), ''))) STORED,
+	"genre_words" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(array_remove(regexp_split_to_array(lower(regexp_replace(normalize(array_to_tsvector(genres)::text, NFKD), '[\u0300-\u036f]', '', 'g')), '[\s!-/:-@\[-`{-~\u00a1\u00bf\u2010-\u2027]+'), ''))) STORED,
 	CONSTRAINT "talents_ownerUserId_unique" UNIQUE("owner_user_id")
 );
 --> statement-breakpoint
@@ -637,5 +639,11 @@ CREATE INDEX "support_conversations_user_id_id_index" ON "support_conversations"
 CREATE INDEX "support_conversations_status_id_index" ON "support_conversations" USING btree ("status","id");--> statement-breakpoint
 CREATE INDEX "support_conversations_booking_id_index" ON "support_conversations" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "support_messages_conversation_id_id_index" ON "support_messages" USING btree ("conversation_id","id");--> statement-breakpoint
+CREATE INDEX "directory_order" ON "talents" USING btree ("performed_count","id") WHERE "talents"."published";--> statement-breakpoint
+CREATE INDEX "directory_fee" ON "talents" USING btree ("fee_min") WHERE "talents"."published";--> statement-breakpoint
+CREATE INDEX "directory_reach" ON "talents" USING gist (box(point(lng - case when abs(radians(lat)) + ((travel_radius_km + 1)::float8 / 6371.0088) < pi() / 2 then degrees(asin(least(1, sin(((travel_radius_km + 1)::float8 / 6371.0088)) / cos(radians(lat))))) else 180 end, lat - degrees(((travel_radius_km + 1)::float8 / 6371.0088))), point(lng + case when abs(radians(lat)) + ((travel_radius_km + 1)::float8 / 6371.0088) < pi() / 2 then degrees(asin(least(1, sin(((travel_radius_km + 1)::float8 / 6371.0088)) / cos(radians(lat))))) else 180 end, lat + degrees(((travel_radius_km + 1)::float8 / 6371.0088))))) WHERE "talents"."published";--> statement-breakpoint
+CREATE INDEX "directory_name" ON "talents" USING gin ("name_words") WITH (fastupdate=off) WHERE "talents"."published";--> statement-breakpoint
+CREATE INDEX "directory_genre" ON "talents" USING gin ("genre_words") WITH (fastupdate=off) WHERE "talents"."published";--> statement-breakpoint
+CREATE INDEX "directory_category" ON "talents" USING gin ("categories") WITH (fastupdate=off) WHERE "talents"."published";--> statement-breakpoint
 CREATE INDEX "uploads_owner_user_id_index" ON "uploads" USING btree ("owner_user_id");--> statement-breakpoint
 CREATE INDEX "uploads_talent_id_index" ON "uploads" USING btree ("talent_id");

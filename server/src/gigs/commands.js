@@ -9,10 +9,11 @@ import { announce, notify } from "../notifications/notify.js";
 import { endGigOffers } from "../offers/ending.js";
 import { transact } from "../platform/context.js";
 import { conflict, invalidField, parseInput } from "../platform/errors.js";
+import { schedule } from "../platform/jobs.js";
 import { followSlots } from "./slots.js";
 import { gigNotice, lockOwnGig, moveGig, requireGigAction } from "./state.js";
 import { gigs } from "./tables.js";
-import { scheduleGigTimer } from "./timers.js";
+import { gigTimer } from "./timers.js";
 
 const columnsOf = (input) => ({
   ...input,
@@ -30,7 +31,10 @@ function requireFuture(ctx, gig, ...fields) {
 
 /** Follows a gig's opening, or a change in what it offers. */
 async function publish(ctx, gig) {
-  await scheduleGigTimer(ctx, gig);
+  await schedule(ctx, gigTimer(gig, ctx.clock.now()), {
+    kind: "discover.alerts",
+    subjectId: gig.id,
+  });
   await announce(ctx, { organizerId: gig.organizerId });
 }
 

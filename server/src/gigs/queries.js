@@ -3,13 +3,14 @@ import { toPercent } from "@talent-booking/domain/money";
 import { splitCharge } from "@talent-booking/domain/settlement";
 import { gigStatusAt, gigTable } from "@talent-booking/domain/states/gig";
 import { allowedActions } from "@talent-booking/domain/states/machine";
-import { and, eq, getTableColumns, gt, ne, not, sql } from "drizzle-orm";
+import { and, eq, gt, ne, not, sql } from "drizzle-orm";
 import { users } from "../accounts/tables.js";
 import { organizerSummary } from "../accounts/organizers.js";
 import { availabilityOn } from "../availability/labels.js";
 import { latestBids } from "../bids/queries.js";
 import { bids } from "../bids/tables.js";
 import { bookings } from "../bookings/tables.js";
+import { storedColumns } from "../platform/columns.js";
 import { found } from "../platform/errors.js";
 import { newestFirst, pageOf } from "../platform/paging.js";
 import { mayActFor, selectActs } from "../talent/authority.js";
@@ -23,7 +24,7 @@ const countBids = (condition) =>
 
 /** The columns of `gigShape`. Rivals see how many bids there are, and nothing else of them. */
 export const gigColumns = {
-  ...getTableColumns(gigs),
+  ...storedColumns(gigs),
   bidCount: countBids(sql`${bids.status} in ('pending', 'accepted')`),
 };
 

@@ -4,7 +4,6 @@ import { endPendingBids } from "../bids/ending.js";
 import { bids } from "../bids/tables.js";
 import { announce, notify } from "../notifications/notify.js";
 import { transact } from "../platform/context.js";
-import { schedule } from "../platform/jobs.js";
 import { gigNotice, lockGig } from "./state.js";
 import { gigs } from "./tables.js";
 
@@ -14,12 +13,11 @@ function nextMilestone(gig, now) {
   return milestones.filter((moment) => moment > now).sort((a, b) => a - b)[0];
 }
 
-export const scheduleGigTimer = (ctx, gig) =>
-  schedule(ctx, {
-    kind: "gigs.timer",
-    subjectId: gig.id,
-    runAt: nextMilestone(gig, ctx.clock.now()),
-  });
+export const gigTimer = (gig, now) => ({
+  kind: "gigs.timer",
+  subjectId: gig.id,
+  runAt: nextMilestone(gig, now),
+});
 
 async function remindOfWaitingBids(ctx, gig) {
   const count = await ctx.db.$count(bids, and(eq(bids.gigId, gig.id), eq(bids.status, "pending")));

@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { getTableColumns, sql } from "drizzle-orm";
 import {
   bigint,
   check,
@@ -52,3 +52,9 @@ export const eventColumns = () => ({
   lat: doublePrecision().notNull(),
   lng: doublePrecision().notNull(),
 });
+
+/** A table's columns without the generated ones, which exist only to be indexed. */
+export const storedColumns = (table) =>
+  Object.fromEntries(
+    Object.entries(getTableColumns(table)).filter(([, column]) => !column.generated),
+  );

@@ -1,4 +1,5 @@
-import { and, eq, getTableColumns, inArray, sql } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
+import { storedColumns } from "../platform/columns.js";
 import { invalidField, found, Refusal } from "../platform/errors.js";
 import { rosterLinks } from "../roster/tables.js";
 import { talents } from "./tables.js";
@@ -29,7 +30,7 @@ export const activeLink = and(eq(rosterLinks.talentId, talents.id), linkIsActive
 export const selectActs = (ctx, extraColumns) =>
   ctx.db
     .select({
-      ...getTableColumns(talents),
+      ...storedColumns(talents),
       repUserId: rosterLinks.repUserId,
       commissionBp: sql`coalesce(${rosterLinks.commissionBp}, 0)`.mapWith(Number),
       ...extraColumns,
