@@ -12,3 +12,7 @@ export function situationOf(booking) {
 
 export const otherPartyOf = (booking, user) =>
   user.role === "organizer" ? booking.talent.stageName : booking.organizer.name;
+
+/** An invoice voided by an edit gives way to the next one; a cancelled booking keeps its last. */
+export const liveInvoiceOf = ({ invoice, status }) =>
+  invoice?.status === "void" && status !== "cancelled" ? null : invoice;

@@ -1,1 +1,8 @@
-export default {};
+export default {
+  unread: "{{count}} unread",
+  allRead: "Nothing unread",
+  new: "Unread",
+  markAll: "Mark all as read",
+  none: "No notifications yet",
+  noneHint: "Bids, offers, contracts and payments are announced here as they happen.",
+};

@@ -1,0 +1,65 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useBooking } from "../../hooks/useBooking";
+import { useBookingMenu } from "../../hooks/useBookingMenu";
+import { useFormat } from "../../hooks/useFormat";
+import { useUser } from "../../hooks/useUser";
+import { openScreen } from "../../lib/navigation";
+import { findListedRow } from "../../utils/findListedRow";
+import { QueryBoundary, Screen } from "../ui";
+import { hasContent } from "../ui/QueryBoundary";
+import BookingDetails from "./BookingDetails";
+import BookingFooter from "./BookingFooter";
+import CancelSheet from "./CancelSheet";
+import PaySheet from "./PaySheet";
+import PerformedSheet from "./PerformedSheet";
+import ProblemSheet from "./ProblemSheet";
+
+const SHEETS = {
+  pay: PaySheet,
+  "confirm-performed": PerformedSheet,
+  cancel: CancelSheet,
+  dispute: ProblemSheet,
+};
+
+const SCREENS = {
+  send: (id) => `/booking/${id}/contract`,
+  sign: (id) => `/booking/${id}/contract`,
+  edit: (id) => `/booking/${id}/terms`,
+  bookAgain: (id) => `/offer/new?bookingId=${id}`,
+};
+
+/** `?do=pay` and the like open an action's sheet, if the server allows that action. */
+export default function BookingScreen() {
+  const { t } = useTranslation("bookings");
+  const format = useFormat();
+  const { role } = useUser();
+  const { id, do: requested } = useLocalSearchParams();
+  const query = useBooking({ placeholderData: () => findListedRow(["bookings"], id) });
+  const booking = hasContent(query) ? query.data : null;
+
+  const [task, setTask] = useState(requested);
+  const TaskSheet = booking?.contract && booking.actions.includes(task) && SHEETS[task];
+  // Forget an action that is no longer allowed, or its sheet would spring open when it is again.
+  if (task && !TaskSheet && query.isFetchedAfterMount && !query.isFetching) setTask(null);
+
+  const start = (action) => (SHEETS[action] ? setTask(action) : openScreen(SCREENS[action](id)));
+  const menu = useBookingMenu(booking, start);
+  const party = role === "talent" ? booking?.organizer.name : booking?.talent.stageName;
+
+  return (
+    <Screen
+      refreshable
+      title={booking?.title ?? t("booking")}
+      subtitle={booking && `${party} · ${format.moment(booking.performanceAt, booking.timeZone)}`}
+      menu={menu}
+      footer={booking && <BookingFooter booking={booking} onStart={start} />}
+    >
+      <QueryBoundary query={query}>
+        {() => <BookingDetails booking={booking} onStart={start} />}
+      </QueryBoundary>
+      {TaskSheet ? <TaskSheet booking={booking} onClose={() => setTask(null)} /> : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from "react-i18next";
+import { useBooking } from "../../hooks/useBooking";
+import { QueryBoundary, Screen } from "../ui";
+import { hasContent } from "../ui/QueryBoundary";
+import TermsEditor from "./TermsEditor";
+
+export default function TermsScreen() {
+  const { t } = useTranslation("contracts");
+  const query = useBooking();
+  if (hasContent(query)) return <TermsEditor booking={query.data} />;
+  return (
+    <Screen title={t("editor.title")}>
+      <QueryBoundary query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import Landmark from "lucide-react-native/icons/landmark";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { usePayoutAccounts } from "../../hooks/usePaymentMethods";
+import PaymentMethodSheet from "../onboarding/PaymentMethodSheet";
+import { Card, LinkRow, QueryBoundary, Spinner, TextButton } from "../ui";
+import ProposedAccount from "./ProposedAccount";
+
+/** Where an act is paid or, with no `talentId`, the agency. `label` heads the card. */
+export default function PayoutAccountCard({ talentId, label }) {
+  const { t } = useTranslation("payments");
+  const accounts = usePayoutAccounts(talentId);
+  const [isEditing, setEditing] = useState(false);
+  return (
+    <Card label={label}>
+      <QueryBoundary query={accounts} skeleton={<Spinner />}>
+        {({ current, proposed }) => (
+          <>
+            <LinkRow
+              icon={Landmark}
+              tone={current ? "done" : "waiting"}
+              title={current ? t("accountEnding", { last4: current.last4 }) : t("accounts.none")}
+              subtitle={t(current ? "accounts.inUse" : "accounts.noneHint")}
+              right={
+                <TextButton
+                  label={t(current ? "accounts.change" : "accounts.add")}
+                  onPress={() => setEditing(true)}
+                />
+              }
+            />
+            {proposed ? <ProposedAccount talentId={talentId} account={proposed} /> : null}
+          </>
+        )}
+      </QueryBoundary>
+      {isEditing ? (
+        <PaymentMethodSheet
+          kind="payoutAccount"
+          talentId={talentId}
+          subtitle={label}
+          onClose={() => setEditing(false)}
+        />
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,7 @@
+import { bookingApi } from "../services/bookingApi";
+import { usePaged } from "./usePaged";
+
+export const useBookings = (filters) =>
+  usePaged(["bookings", filters], (cursor) => bookingApi.list({ ...filters, cursor }), {
+    meta: { saved: !filters.q },
+  });

@@ -1,0 +1,13 @@
+import { api } from "../lib/api";
+
+export const paymentApi = {
+  invoices: (filters) => api.get("/invoices", filters),
+  payouts: (filters) => api.get("/payouts", filters),
+  cards: () => api.get("/me/cards"),
+  removeCard: (id) => api.delete(`/me/cards/${id}`),
+  /** With no `talentId`, the agency's. */
+  payoutAccounts: (talentId) =>
+    api.get(talentId ? `/talent/${talentId}/payout-account` : "/me/payout-account"),
+  answerProposedAccount: (talentId, answer) =>
+    api.post(`/talent/${talentId}/payout-account/answer`, answer),
+};
