@@ -1,7 +1,6 @@
 // Kills a real server again and again while money and messages move, then checks what is left.
 import assert from "node:assert/strict";
 import { join } from "node:path";
-import { setTimeout as sleep } from "node:timers/promises";
 import { parseArgs } from "node:util";
 import * as z from "zod";
 import { findPostgres, startPostgres } from "../../../scripts/withPostgres.js";
@@ -29,8 +28,6 @@ const interruption = new Promise((_, reject) => {
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => reject(new Error(signal)));
 });
 
-const letTrafficFlow = () => sleep(300 + Math.random() * 1500);
-
 async function withstandFaults(site, postgres) {
   const books = join(site.folder, "gateway");
   Object.assign(site.env, folderGatewayEnv(books, GATEWAY_DELAY_MS), { RATE_LIMITS: "off" });
@@ -41,12 +38,12 @@ async function withstandFaults(site, postgres) {
 
   let crashes = 0;
   for (let kill = 0; kill < kills; kill += 1) {
-    await letTrafficFlow();
+    await traffic.flow();
     if (postgres && kill % KILLS_PER_DATABASE_CRASH === 0) {
       await postgres.crash();
       await postgres.resume();
       crashes += 1;
-      await letTrafficFlow();
+      await traffic.flow();
     }
     const { code, output } = await server.stop("SIGKILL");
     assert.equal(code, null, `The server had already ended by itself:\n${output}`);
@@ -59,9 +56,9 @@ async function withstandFaults(site, postgres) {
   await eventually(() => verifyRecords(traffic));
   const audit = await site.run(["audit"]);
   assert.equal(audit.code, 0, audit.output);
-  const { bookings, messages, repeats } = traffic.record;
+  const { bookings, messages } = traffic.record;
   console.log(
-    `\n${kills} kills and ${crashes} crashes of PostgreSQL; ${repeats} requests repeated. ` +
+    `\n${kills} kills and ${crashes} crashes of PostgreSQL. ` +
       `${bookings.length} bookings, ${movements} movements of money and ${messages.length} ` +
       "messages: none lost, none doubled, and the audit is clean.",
   );

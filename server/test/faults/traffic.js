@@ -11,23 +11,18 @@ function persistentSender(originNow, record) {
   return (request) => {
     const headers = { ...request.headers, "idempotency-key": randomUUID() };
     return eventually(async () => {
-      try {
-        const response = await sendOverHttp(originNow(), { ...request, headers });
-        const isUnclear =
-          response.statusCode >= 500 || response.body.includes("payment_in_progress");
-        if (isUnclear) throw new Error(`${request.url} still answers ${response.body}`);
-        return response;
-      } catch (error) {
-        record.repeats += 1;
-        throw error;
-      }
+      const response = await sendOverHttp(originNow(), { ...request, headers });
+      const isUnclear = response.statusCode >= 500 || response.body.includes("payment_in_progress");
+      if (isUnclear) throw new Error(`${request.url} still answers ${response.body}`);
+      record.answers += 1;
+      return response;
     }, PATIENCE_MS);
   };
 }
 
 /** People who book, pay, cancel, perform and chat. `record` has all that the server acknowledged. */
 export async function createTraffic(originNow) {
-  const record = { bookings: [], messages: [], repeats: 0 };
+  const record = { bookings: [], messages: [], answers: 0 };
   const market = remoteMarketplace(originNow, persistentSender(originNow, record));
   const [organizer, agent] = await Promise.all([market.organizer(), market.representative()]);
   const act = await market.managedAct(agent, { commissionPct: 20 });
@@ -38,7 +33,8 @@ export async function createTraffic(originNow) {
 
   async function payThenCancel(inDays, refund, outcome) {
     const { id } = await market.book({ organizer, act, amount: FEE, gigFields: { inDays } });
-    await organizer.post(`/bookings/${id}/cancel`, { refund });
+    // A repeat may be told that it is already cancelled. The outcome is verified either way.
+    await organizer.attempt.post(`/bookings/${id}/cancel`, { refund });
     record.bookings.push({ id, outcome });
   }
 
@@ -89,6 +85,11 @@ export async function createTraffic(originNow) {
     organizer,
     act,
     threadId: chat.threadId,
+    /** Waits for some answers, however slow the machine, so that a fault meets work under way. */
+    async flow() {
+      const enough = record.answers + 10 + Math.random() * 70;
+      while (record.answers < enough) await sleep(Math.random() * 20);
+    },
     async finish() {
       isRunning = false;
       await Promise.all(repeating);
