@@ -2,6 +2,7 @@ import { id } from "@talent-booking/domain/schemas/fields";
 import * as z from "zod";
 import { describeRefusal, errorShape, notFound, parseInput, Refusal } from "./errors.js";
 import { translatorFor } from "./i18n.js";
+import { refuseDeepNesting } from "./nesting.js";
 
 const FRAMEWORK_CODES = {
   400: "malformed_request",
@@ -49,6 +50,7 @@ export function useHttpConventions(app) {
         JSON.stringify(schema.parse(answer)),
   );
   app.setErrorHandler(answerError);
+  app.addHook("preValidation", refuseDeepNesting);
 
   // Many clients label a POST as JSON even when it has no body.
   const parseJson = app.getDefaultJsonParser("error", "error");

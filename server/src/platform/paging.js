@@ -1,7 +1,8 @@
 import { id } from "@talent-booking/domain/schemas/fields";
-import { desc, lt } from "drizzle-orm";
+import { and, desc, lt } from "drizzle-orm";
 import * as z from "zod";
 import { invalidField } from "./errors.js";
+import { statement } from "./statements.js";
 
 export const pageQuery = z.object({
   cursor: z.string().max(500).optional(),
@@ -34,4 +35,31 @@ export function pageOf(rows, limit, positionOf, present = (row) => row) {
 export function newestFirst(idColumn, cursor) {
   const lastId = readCursor(cursor, id);
   return { after: lastId && lt(idColumn, lastId), order: desc(idColumn) };
+}
+
+/**
+ * A paged list, newest first by `idColumn`. `build(ctx, filters, choices)` is a `statement` that gives
+ * `{ select, where }`; the list is then called with `(ctx, { cursor, limit, ...filters }, choices)`.
+ */
+export function newestFirstList(idColumn, build, present = (_ctx, row) => row) {
+  const rowsOf = statement((ctx, { lastId, rows, ...filters }, choices) => {
+    const { select, where } = build(ctx, filters, choices);
+    return select
+      .where(and(where, lastId && lt(idColumn, lastId)))
+      .orderBy(desc(idColumn))
+      .limit(rows);
+  });
+  return async (ctx, { cursor, limit, ...filters }, choices) => {
+    const rows = await rowsOf(
+      ctx,
+      { ...filters, lastId: readCursor(cursor, id), rows: limit + 1 },
+      choices,
+    );
+    return pageOf(
+      rows,
+      limit,
+      (row) => row.id,
+      (row) => present(ctx, row),
+    );
+  };
 }

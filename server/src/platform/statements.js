@@ -1,0 +1,78 @@
+import { sql } from "drizzle-orm";
+
+let statementCount = 0;
+
+/** Absent values and booleans stay as they are, so that a query can branch on them. */
+const isFixed = (value) => value == null || typeof value === "boolean";
+
+function variantOf({ user }, values, choices) {
+  let variant = `${user?.role} ${choices && Object.values(choices)}`;
+  for (const [name, value] of Object.entries(values))
+    variant += isFixed(value) ? ` ${name}=${value}` : ` ${name}`;
+  return variant;
+}
+
+function buildVariant(build, { db, user }, values, choices) {
+  const { placeholder } = sql;
+  const standIn = {
+    db,
+    user: user && {
+      role: user.role,
+      id: placeholder("$userId"),
+      talentId: placeholder("$talentId"),
+    },
+    clock: { now: () => placeholder("$now") },
+    gateway: { name: placeholder("$gateway") },
+  };
+  const placeholders = Object.entries(values).map(([name, value]) => [
+    name,
+    isFixed(value) ? value : placeholder(name),
+  ]);
+  return build(standIn, Object.fromEntries(placeholders), choices);
+}
+
+/**
+ * Turns `(ctx, values, choices) => query` into a function of the same arguments that runs a prepared
+ * statement. The query is built once for each role, set of values present, and `choices` (a few
+ * fixed words, such as a sort order). While it is built, values and the ids and time in `ctx` are
+ * placeholders: pass them to SQL, and do not compute with them.
+ */
+export function statement(build) {
+  const names = new Map();
+  const bySession = new WeakMap();
+  return (ctx, values = {}, choices) => {
+    const variant = variantOf(ctx, values, choices);
+    if (!names.has(variant)) names.set(variant, `statement ${++statementCount}`);
+    if (!bySession.has(ctx.db.session)) bySession.set(ctx.db.session, new Map());
+    const built = bySession.get(ctx.db.session);
+    if (!built.has(variant))
+      built.set(variant, buildVariant(build, ctx, values, choices).prepare(names.get(variant)));
+    return built.get(variant).execute({
+      ...values,
+      $userId: ctx.user?.id,
+      $talentId: ctx.user?.talentId,
+      $now: ctx.clock.now(),
+      $gateway: ctx.gateway?.name,
+    });
+  };
+}
+
+/** A statement that gives its first row, if any. */
+export function firstRow(build) {
+  const run = statement(build);
+  return async (...call) => (await run(...call))[0];
+}
+
+/** Inserts one row into `table`, and gives it back. */
+export const insertInto = (table) =>
+  firstRow(({ db }, row) => db.insert(table).values(row).returning());
+
+/** Updates the row of `table` that has the given `id`, and gives it back. */
+export const updateById = (table) =>
+  firstRow(({ db }, { id, ...changes }) =>
+    db
+      .update(table)
+      .set(changes)
+      .where(sql`${table.id} = ${id}`)
+      .returning(),
+  );
