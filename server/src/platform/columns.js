@@ -10,14 +10,12 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { v7 } from "uuid";
+import { defaultId } from "./statements.js";
 
 /** Version 7 ids sort by creation, so "newest first" needs no index of its own. */
 export const newId = v7;
 
-export const primaryId = () =>
-  uuid()
-    .primaryKey()
-    .$defaultFn(() => newId());
+export const primaryId = () => uuid().primaryKey().$defaultFn(defaultId);
 
 export const instant = () => timestamp({ withTimezone: true, precision: 3 });
 

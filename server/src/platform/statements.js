@@ -1,6 +1,11 @@
 import { sql } from "drizzle-orm";
+import { v7 as newId } from "uuid";
 
 let statementCount = 0;
+let isBuilding = false;
+
+/** The default of id columns. A statement outlives one call, so it gets a placeholder in place of an id. */
+export const defaultId = () => (isBuilding ? sql`${sql.placeholder("$newId")}` : newId());
 
 /** Absent values and booleans stay as they are, so that a query can branch on them. */
 const isFixed = (value) => value == null || typeof value === "boolean";
@@ -12,7 +17,7 @@ function variantOf({ user }, values, choices) {
   return variant;
 }
 
-function buildVariant(build, { db, user }, values, choices) {
+function prepareVariant(name, build, { db, user }, values, choices) {
   const { placeholder } = sql;
   const standIn = {
     db,
@@ -24,11 +29,16 @@ function buildVariant(build, { db, user }, values, choices) {
     clock: { now: () => placeholder("$now") },
     gateway: { name: placeholder("$gateway") },
   };
-  const placeholders = Object.entries(values).map(([name, value]) => [
-    name,
-    isFixed(value) ? value : placeholder(name),
+  const placeholders = Object.entries(values).map(([key, value]) => [
+    key,
+    isFixed(value) ? value : placeholder(key),
   ]);
-  return build(standIn, Object.fromEntries(placeholders), choices);
+  isBuilding = true;
+  try {
+    return build(standIn, Object.fromEntries(placeholders), choices).prepare(name);
+  } finally {
+    isBuilding = false;
+  }
 }
 
 /**
@@ -46,13 +56,16 @@ export function statement(build) {
     if (!bySession.has(ctx.db.session)) bySession.set(ctx.db.session, new Map());
     const built = bySession.get(ctx.db.session);
     if (!built.has(variant))
-      built.set(variant, buildVariant(build, ctx, values, choices).prepare(names.get(variant)));
+      built.set(variant, prepareVariant(names.get(variant), build, ctx, values, choices));
     return built.get(variant).execute({
       ...values,
       $userId: ctx.user?.id,
       $talentId: ctx.user?.talentId,
       $now: ctx.clock.now(),
       $gateway: ctx.gateway?.name,
+      get $newId() {
+        return newId();
+      },
     });
   };
 }
