@@ -1,10 +1,13 @@
-import { and, eq, inArray, ne, notInArray, sql } from "drizzle-orm";
+import { and, eq, inArray, ne, notInArray } from "drizzle-orm";
 import { endBidsWhere } from "../bids/ending.js";
 import { bids } from "../bids/tables.js";
 import { bookings } from "../bookings/tables.js";
 import { calendarFeeds } from "../calendar/tables.js";
 import { gigs } from "../gigs/tables.js";
 import { announce } from "../notifications/notify.js";
+import { offerIsLive } from "../offers/conditions.js";
+import { endOffersWhere } from "../offers/ending.js";
+import { offers } from "../offers/tables.js";
 import { dropProposedAccount } from "../payments/accounts.js";
 import { transfers } from "../payments/tables.js";
 import { transact } from "../platform/context.js";
@@ -31,7 +34,7 @@ async function countStakes(ctx, act) {
         and(eq(transfers.holderId, act.id), ne(transfers.status, "paid")),
       ),
       pendingBids: ctx.db.$count(bids, and(eq(bids.talentId, act.id), eq(bids.status, "pending"))),
-      openOffers: sql`0`.mapWith(Number),
+      openOffers: ctx.db.$count(offers, and(eq(offers.talentId, act.id), offerIsLive(ctx))),
     })
     .from(talents)
     .where(eq(talents.id, act.id));
@@ -60,7 +63,8 @@ export async function previewRemoval(ctx, talentId) {
 async function retireManagedAct(ctx, act) {
   await ctx.db.update(talents).set({ published: false }).where(eq(talents.id, act.id));
   const ended = await endBidsWhere(ctx, eq(bids.talentId, act.id), "act_left");
-  // Counted last: ending a bid waits for anyone who is accepting it, so their booking is seen here.
+  await endOffersWhere(ctx, eq(offers.talentId, act.id), "act_left");
+  // Counted last: ending a deal waits for anyone who is accepting it, so their booking is seen here.
   const obstacle = obstacleOf(act, await countStakes(ctx, act));
   if (obstacle) throw conflict(obstacle);
 

@@ -1,27 +1,20 @@
-import { and, eq, gt, notInArray, sql } from "drizzle-orm";
+import { and, eq, gt, ne, sql } from "drizzle-orm";
 import { users } from "../accounts/tables.js";
 import { publicNameOf } from "../accounts/users.js";
 import { bids } from "../bids/tables.js";
 import { gigs } from "../gigs/tables.js";
 import { announce } from "../notifications/notify.js";
+import { counterLeftBehind, offerIsLive } from "../offers/conditions.js";
+import { offers } from "../offers/tables.js";
 import { found } from "../platform/errors.js";
 import { isActiveLinkOf } from "./links.js";
 import { keptCommitments, rosterLinks } from "./tables.js";
 
-/** Made by someone who no longer acts for the owner, who has not yet chosen to keep it. */
-const awaitsReview = ({ user }, id, madeBy) =>
-  and(
-    sql`${madeBy} <> ${user.id}`,
-    notInArray(
-      madeBy,
-      sql`(select ${rosterLinks.repUserId} from ${rosterLinks} where ${isActiveLinkOf(user.talentId)})`,
-    ),
-    sql`not exists (select from ${keptCommitments} where ${keptCommitments.subjectId} = ${id})`,
-  );
+const isNotKept = (id) =>
+  sql`not exists (select from ${keptCommitments} where ${keptCommitments.subjectId} = ${id})`;
 
-/** For an act's owner: the bids and counters that former representatives left pending. */
-export const selectLeftPending = (ctx) =>
-  ctx.db
+const leftBids = ({ db, user, clock }) =>
+  db
     .select({
       id: bids.id,
       kind: sql`'bid'`,
@@ -39,12 +32,42 @@ export const selectLeftPending = (ctx) =>
     .innerJoin(users, eq(users.id, bids.placedByUserId))
     .where(
       and(
-        eq(bids.talentId, ctx.user.talentId),
+        eq(bids.talentId, user.talentId),
         eq(bids.status, "pending"),
-        gt(gigs.startAt, ctx.clock.now()),
-        awaitsReview(ctx, bids.id, bids.placedByUserId),
+        gt(gigs.startAt, clock.now()),
+        ne(bids.placedByUserId, user.id),
+        sql`${bids.placedByUserId} not in (select ${rosterLinks.repUserId} from ${rosterLinks} where ${isActiveLinkOf(user.talentId)})`,
+        isNotKept(bids.id),
       ),
     );
+
+const leftCounters = (ctx) =>
+  ctx.db
+    .select({
+      id: offers.id,
+      kind: sql`'counter'`,
+      subjectId: offers.id,
+      title: offers.title,
+      startAt: offers.eventDate,
+      timeZone: offers.timeZone,
+      amount: offers.counterAmount,
+      currency: offers.currency,
+      commissionBp: offers.commissionBp,
+      agencyName: publicNameOf(users),
+    })
+    .from(offers)
+    .innerJoin(users, eq(users.id, offers.counteredByUserId))
+    .where(
+      and(
+        eq(offers.talentId, ctx.user.talentId),
+        offerIsLive(ctx),
+        counterLeftBehind(ctx.user),
+        isNotKept(offers.id),
+      ),
+    );
+
+/** For an act's owner: the bids and counters that former representatives left pending. */
+export const selectLeftPending = (ctx) => leftBids(ctx).unionAll(leftCounters(ctx));
 
 export async function keepLeftPending(ctx, id) {
   found((await selectLeftPending(ctx)).find((item) => item.id === id));

@@ -1,0 +1,101 @@
+import { findClashes } from "@talent-booking/domain/clashes";
+import { SECURED_STATUSES } from "@talent-booking/domain/states/booking";
+import { addDays } from "@talent-booking/domain/time";
+import { and, eq, sql } from "drizzle-orm";
+import { unionAll } from "drizzle-orm/pg-core";
+import { blockedDays } from "../availability/tables.js";
+import { bids } from "../bids/tables.js";
+import { bookings } from "../bookings/tables.js";
+import { gigs } from "../gigs/tables.js";
+import { offerIsLive } from "../offers/conditions.js";
+import { offers } from "../offers/tables.js";
+import { scopedStatement } from "../roster/scopedStatement.js";
+import { mayActFor } from "../talent/authority.js";
+import { talents } from "../talent/tables.js";
+
+const MAX_ENTRIES = 5000;
+
+const [from, to, now] = ["from", "to", "now"].map((name) => sql`${sql.placeholder(name)}`);
+
+const NOTHING = sql`null`;
+
+/** The same columns for each source. `record` belongs to the act; `event` says where and when. */
+const columnsOf = (source, record, event, startAt) => ({
+  id: record.id,
+  source: sql`${sql.raw(`'${source}'`)}`,
+  subjectId: event.id,
+  talentId: record.talentId,
+  stageName: talents.stageName,
+  status: record.status ?? NOTHING,
+  title: event.title ?? NOTHING,
+  venueName: event.venueName ?? NOTHING,
+  city: event.city ?? NOTHING,
+  timeZone: event.timeZone ?? NOTHING,
+  firstDay: event.firstDay,
+  lastDay: event.lastDay,
+  startAt: startAt ?? NOTHING,
+  endAt: event.endAt ?? NOTHING,
+});
+
+const readEntries = scopedStatement("calendar", (db, { user, talentId }) => {
+  function entriesOf(source, { record, event = record, startAt, where }) {
+    const query = db
+      .select(columnsOf(source, record, event, startAt))
+      .from(record)
+      .innerJoin(talents, eq(talents.id, record.talentId));
+    return (event === record ? query : query.innerJoin(event, eq(event.id, record.gigId))).where(
+      and(
+        mayActFor(user, record.talentId),
+        talentId && eq(record.talentId, talentId),
+        sql`${event.lastDay} >= ${from} and ${event.firstDay} <= ${to}`,
+        where,
+      ),
+    );
+  }
+  return unionAll(
+    entriesOf("booking", {
+      record: bookings,
+      startAt: bookings.performanceAt,
+      where: sql`${bookings.status} <> 'cancelled'`,
+    }),
+    entriesOf("offer", {
+      record: offers,
+      startAt: offers.eventDate,
+      where: offerIsLive({ clock: { now: () => now } }),
+    }),
+    entriesOf("bid", {
+      record: bids,
+      event: gigs,
+      startAt: gigs.startAt,
+      where: sql`${bids.status} = 'pending' and ${gigs.startAt} > ${now}`,
+    }),
+    entriesOf("block", { record: blockedDays }),
+  )
+    .orderBy(sql`first_day, performance_at nulls first, stage_name`)
+    .limit(MAX_ENTRIES + 1);
+});
+
+function kindOf({ source, status }) {
+  if (source === "block") return "blocked";
+  return source === "booking" && SECURED_STATUSES.includes(status) ? "confirmed" : "pending";
+}
+
+/** What takes up the user's acts between two venue dates, soonest first. */
+export async function listEntries(ctx, { talentId, from, to }) {
+  // A day's margin, since a night that runs late can clash with the morning after.
+  const rows = await readEntries(ctx, {
+    talentId,
+    from: addDays(from, -1),
+    to: addDays(to, 1),
+    now: ctx.clock.now().toISOString(),
+  });
+  const clashing = findClashes(rows);
+  return {
+    items: rows
+      .slice(0, MAX_ENTRIES)
+      .filter(({ firstDay, lastDay }) => lastDay >= from && firstDay <= to)
+      .map((row) => ({ ...row, kind: kindOf(row), clash: clashing.has(row) })),
+    nextCursor: null,
+    truncated: rows.length > MAX_ENTRIES,
+  };
+}
