@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+import { draftFromGig } from "../../utils/offerDraft";
+import { ChoiceChips, FieldFrame } from "../ui";
+
+/** Ties the offer to one of the organizer's gigs, and fills the form from it. */
+export default function GigChoice({ form, gigs }) {
+  const { t } = useTranslation("offers");
+  const gigId = form.watch("gigId");
+
+  function choose(chosenId) {
+    const gig = gigs.find(({ id }) => id === chosenId);
+    const changes = gig ? draftFromGig(gig) : { gigId: null };
+    form.reset({ ...form.getValues(), ...changes }, { keepDefaultValues: true });
+  }
+
+  return (
+    <FieldFrame label={t("form.for")} hint={gigId && t("takesSlot")}>
+      <ChoiceChips
+        scroll
+        label={t("form.for")}
+        options={[
+          { value: null, label: t("form.newEvent") },
+          ...gigs.map(({ id, title }) => ({ value: id, label: title })),
+        ]}
+        value={gigId}
+        onChange={choose}
+      />
+    </FieldFrame>
+  );
+}
