@@ -2,6 +2,7 @@ import { toBasisPoints, toPercent } from "@talent-booking/domain/money";
 import { eq } from "drizzle-orm";
 import { takeRole } from "../accounts/onboarding.js";
 import { users } from "../accounts/tables.js";
+import { presentUser } from "../accounts/users.js";
 import { holdAccountForApproval } from "../payments/accounts.js";
 import { transact } from "../platform/context.js";
 import { conflict, Refusal } from "../platform/errors.js";
@@ -23,7 +24,7 @@ function usable(link) {
 const lookUpCode = (ctx, typed) =>
   limitFailures(ctx, WRONG_CODES, ctx.user.id, async () => {
     const [row] = await ctx.db
-      .select({ link: rosterLinks, agency: users, talent: actSummary })
+      .select({ link: rosterLinks, agency: users, talent: actSummary, currency: talents.currency })
       .from(rosterLinks)
       .innerJoin(users, eq(users.id, rosterLinks.repUserId))
       .leftJoin(talents, eq(talents.id, rosterLinks.talentId))
@@ -44,7 +45,7 @@ async function obstacleFor(ctx, link) {
 
 /** What a code's holder is asked to agree to. */
 export async function previewCode(ctx, typed) {
-  const { link, agency, talent } = await lookUpCode(ctx, typed);
+  const { link, agency, talent, currency } = await lookUpCode(ctx, typed);
   const obstacle = await obstacleFor(ctx, link);
   return {
     kind: isClaim(link) ? "claim" : "invitation",
@@ -54,6 +55,7 @@ export async function previewCode(ctx, typed) {
     agencyName: agency.agencyName,
     representativeName: agency.displayName,
     talent,
+    currency: currency ?? presentUser(ctx.user).currency ?? "USD",
     obstacle: obstacle ? { code: obstacle, message: ctx.t(`errors:${obstacle}`) } : null,
   };
 }

@@ -35,6 +35,7 @@ export const codeShape = agencyShape.extend({
   expiresAt: z.date(),
   commissionPct: z.number(),
   talent: actSummaryShape.nullable().describe("The managed act that a claim code hands over"),
+  currency: z.string().describe("In which to show an example of the rate"),
   obstacle,
 });
 

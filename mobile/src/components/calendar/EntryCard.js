@@ -1,0 +1,46 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useFormat } from "../../hooks/useFormat";
+import { openScreen } from "../../lib/navigation";
+import { Column, ListCard, StatusPill, Tag } from "../ui";
+import EntryMark from "./EntryMark";
+
+const PATHS = {
+  booking: ({ subjectId }) => `/booking/${subjectId}`,
+  offer: ({ subjectId }) => `/offer/${subjectId}`,
+  bid: ({ subjectId }) => `/gig/${subjectId}`,
+  block: ({ talentId }) => `/act/${talentId}/availability`,
+};
+
+export default function EntryCard({ entry, color }) {
+  const { t } = useTranslation("calendar");
+  const format = useFormat();
+  const { kind, source, stageName, firstDay, lastDay } = entry;
+  const isBlock = kind === "blocked";
+  const days = [...new Set([firstDay, lastDay])].map(format.date).join(" – ");
+  const when = isBlock ? days : format.hours(entry.startAt, entry.endAt, entry.timeZone);
+
+  return (
+    <ListCard
+      testID="calendar-entry"
+      left={<EntryMark kind={kind} color={color} size={14} />}
+      title={entry.title ?? t("notAvailable")}
+      subtitle={[stageName, when, entry.city].filter(Boolean).join(" · ")}
+      right={
+        <Column gap={4} style={styles.tags}>
+          {kind === "confirmed" ? (
+            <StatusPill kind="booking" status={entry.status} />
+          ) : (
+            <Tag tone={isBlock ? "over" : "waiting"} label={t(`sources.${source}`)} />
+          )}
+          {entry.clash ? <Tag tone="failed" label={t("clash")} /> : null}
+        </Column>
+      }
+      onPress={() => openScreen(PATHS[source](entry))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { alignItems: "flex-end" },
+});
