@@ -1,6 +1,6 @@
 import { createURL } from "expo-linking";
 import { Share } from "react-native";
-import i18n from "./i18n";
+import { i18n } from "./i18n";
 
 /** The message's own link opens in any browser; the one added here opens the installed app. */
 export const shareCode = (message, path) =>

@@ -5,6 +5,7 @@ import { useRecord } from "../../hooks/useRecord";
 import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
 import { rosterApi } from "../../services/rosterApi";
+import PayoutAccountCard from "../payments/PayoutAccountCard";
 import { Button, Card, EmptyNotice, QueryBoundary, Screen, SectionLabel } from "../ui";
 import ActivityCard from "./ActivityCard";
 import AgencyCard from "./AgencyCard";
@@ -45,6 +46,7 @@ export default function RepresentationScreen() {
             ))}
             {link?.proposedCommissionPct ? <ProposedRateCard link={link} /> : null}
             {link ? <AgencyCard {...link} currency={currency} /> : <JoinCard />}
+            {link ? <PayoutAccountCard talentId={talentId} label={t("payoutAccount")} /> : null}
             <ActivityCard talentId={talentId} label={t("activity.forYou")} />
             {link ? <PowersCard /> : null}
             {link ? <LeaveButton link={link} /> : null}

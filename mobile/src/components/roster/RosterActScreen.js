@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import Percent from "lucide-react-native/icons/percent";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import UserX from "lucide-react-native/icons/user-x";
+import Wallet from "lucide-react-native/icons/wallet";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useActingFor } from "../../hooks/useActingFor";
@@ -10,7 +11,8 @@ import { useFormat } from "../../hooks/useFormat";
 import { useRecord } from "../../hooks/useRecord";
 import { goBack, openScreen } from "../../lib/navigation";
 import { rosterApi } from "../../services/rosterApi";
-import { Button, Card, EmptyNotice, LinkRow, QueryBoundary, Screen } from "../ui";
+import PayoutAccountCard from "../payments/PayoutAccountCard";
+import { Banner, Button, Card, EmptyNotice, LinkRow, QueryBoundary, Screen } from "../ui";
 import { hasContent } from "../ui/QueryBoundary";
 import ActCard from "./ActCard";
 import ActivityCard from "./ActivityCard";
@@ -84,7 +86,9 @@ export default function RosterActScreen() {
       refreshable
       title={name ?? t("common:places.roster")}
       subtitle={name && t("act.subtitle")}
-      menu={[name && { label: t("act.remove"), icon: UserMinus, danger: true, onPress: ending.run }]}
+      menu={[
+        name && { label: t("act.remove"), icon: UserMinus, danger: true, onPress: ending.run },
+      ]}
       footer={
         name && <Button grow label={t("act.findGigs")} onPress={() => openAsAct("/discover")} />
       }
@@ -93,9 +97,18 @@ export default function RosterActScreen() {
         {(link) => (
           <>
             {link.talent.published ? null : <PublishBanner talentId={talentId} />}
+            {link.payoutIsStuck ? (
+              <Banner
+                tone="failed"
+                icon={Wallet}
+                title={t("card.fixPayout")}
+                message={t("act.payoutStuck")}
+              />
+            ) : null}
             <ActCard link={link} />
             <ActShortcutsCard talentId={talentId} onOpenTab={openAsAct} />
             <CommissionCard link={link} />
+            <PayoutAccountCard talentId={talentId} label={t("payoutAccount")} />
             {link.talent.ownerUserId ? null : <ClaimCodeCard link={link} />}
             <ActivityCard talentId={talentId} label={t("activity.byYou")} />
           </>

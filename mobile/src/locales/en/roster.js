@@ -3,6 +3,7 @@ export default {
   actCount_other: "{{count}} acts",
   commission: "Commission",
   import: "Import",
+  payoutAccount: "Payout account",
   search: "Search the roster",
   noMatch: "No act matches",
   searchHint: "Try part of a name, a city or a category.",
@@ -71,6 +72,7 @@ export default {
     remove: "Remove from roster",
     unpublished: "It can bid, but organizers cannot find it or send it offers.",
     publish: "Publish",
+    payoutStuck: "Money is waiting. It is sent as soon as the act has a working payout account.",
     published: "Profile published",
     shortcuts: {
       profile: "Profile",
@@ -142,7 +144,8 @@ export default {
   },
   proposal: {
     title: "{{agency}} asks for {{rate}}",
-    message: "You pay {{current}} now. The new rate would apply only to deals made after you approve.",
+    message:
+      "You pay {{current}} now. The new rate would apply only to deals made after you approve.",
     approve: "Approve {{rate}}",
     decline: "Decline",
     approved: "The commission is now {{rate}}",
@@ -173,7 +176,8 @@ export default {
     managed: {
       title: "Remove {{name}}?",
       action: "Remove",
-      access: "The profile is unpublished and nobody can use it again. Its claim code stops working.",
+      access:
+        "The profile is unpublished and nobody can use it again. Its claim code stops working.",
       bids_one: "Its pending bid is withdrawn.",
       bids_other: "Its {{count}} pending bids are withdrawn.",
       offers_one: "Its open offer is declined.",

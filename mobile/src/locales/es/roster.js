@@ -3,6 +3,7 @@ export default {
   actCount_other: "{{count}} artistas",
   commission: "Comisión",
   import: "Importar",
+  payoutAccount: "Cuenta de cobro",
   search: "Buscar en la cartera",
   noMatch: "Ningún artista coincide",
   searchHint: "Prueba con parte de un nombre o una ciudad.",
@@ -71,6 +72,8 @@ export default {
     remove: "Quitar de la cartera",
     unpublished: "Puede hacer propuestas, pero los organizadores no lo ven ni le envían ofertas.",
     publish: "Publicar",
+    payoutStuck:
+      "Hay dinero esperando. Se enviará en cuanto tenga una cuenta de cobro que funcione.",
     published: "Perfil publicado",
     shortcuts: {
       profile: "Perfil",
@@ -88,7 +91,8 @@ export default {
   },
   rate: {
     title: "Comisión de {{name}}",
-    subtitle: "Para acuerdos nuevos. Las propuestas, contraofertas y reservas ya hechas no cambian.",
+    subtitle:
+      "Para acuerdos nuevos. Las propuestas, contraofertas y reservas ya hechas no cambian.",
     field: "Tu comisión",
     hint: "Del 0 al 50 % de cada caché.",
     replacesRequest: "Sustituye tu solicitud. Guarda la comisión actual para retirarla.",
@@ -133,7 +137,8 @@ export default {
     safeguards: "Tú sigues al mando",
     told: "Puedes seguir haciéndolo todo tú, y ves lo que hace",
     approval: "Una comisión más alta o una nueva cuenta de cobro necesitan tu aprobación",
-    leave: "Puedes irte cuando quieras. Los acuerdos hechos mientras te representa mantienen su comisión",
+    leave:
+      "Puedes irte cuando quieras. Los acuerdos hechos mientras te representa mantienen su comisión",
   },
   own: {
     none: "No tienes representante",
@@ -174,7 +179,8 @@ export default {
     managed: {
       title: "¿Quitar a {{name}}?",
       action: "Quitar",
-      access: "El perfil se oculta y nadie podrá volver a usarlo. Su código de traspaso deja de servir.",
+      access:
+        "El perfil se oculta y nadie podrá volver a usarlo. Su código de traspaso deja de servir.",
       bids_one: "Se retira su propuesta pendiente.",
       bids_other: "Se retiran sus {{count}} propuestas pendientes.",
       offers_one: "Se rechaza su oferta abierta.",
