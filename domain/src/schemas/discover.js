@@ -14,8 +14,6 @@ import {
 
 export const GIG_MARKS = ["saved", "hidden"];
 
-export const MAX_SEARCH_LENGTH = 100;
-
 const numberIn = (range) => z.string().trim().min(1).pipe(z.coerce.number()).pipe(range).optional();
 
 const dateOrInstant = z
@@ -30,7 +28,7 @@ const dateOrInstant = z
 export const searchSchema = z
   .object({
     talentId: id.optional(),
-    q: optionalText(MAX_SEARCH_LENGTH).optional(),
+    q: optionalText(100).optional(),
     category: category.optional(),
     from: dateOrInstant,
     to: dateOrInstant,
@@ -49,3 +47,5 @@ export const searchSchema = z
 export const availabilitySchema = z
   .object({ firstDay: calendarDate, lastDay: calendarDate, blocked: z.boolean() })
   .refine(({ firstDay, lastDay }) => firstDay <= lastDay, withProblem("endBeforeStart", "lastDay"));
+
+export const budgetFilterSchema = z.object({ minBudget: amountOrZero.nullable() });

@@ -1,1 +1,18 @@
-export default {};
+export default {
+  title: "Availability",
+  howTo: "Tap a day, or a first and a last.",
+  selected: "Selected",
+  booked: "Booked",
+  blocked: "Blocked",
+  block_one: "Block this day",
+  block_other: "Block these days",
+  free_one: "Free this day",
+  free_other: "Free these days",
+  freeRange: "Free {{days}}",
+  nowBlocked: "Blocked: {{days}}",
+  nowFree: "Free again: {{days}}",
+  blockedDays: "Blocked days",
+  confirmedBookings: "Confirmed bookings",
+  effect: "Gigs on these days are labelled in Discover. You can still bid on them.",
+  noneBlocked: "None yet. Block holidays and other work, and Discover will label gigs that clash.",
+};

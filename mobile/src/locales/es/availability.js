@@ -1,1 +1,18 @@
-export default {};
+export default {
+  title: "Disponibilidad",
+  howTo: "Toca un día, o el primero y el último.",
+  selected: "Seleccionado",
+  booked: "Con reserva",
+  blocked: "Bloqueado",
+  block_one: "Bloquear el día",
+  block_other: "Bloquear días",
+  free_one: "Liberar el día",
+  free_other: "Liberar días",
+  freeRange: "Liberar {{days}}",
+  nowBlocked: "Bloqueado: {{days}}",
+  nowFree: "Libre de nuevo: {{days}}",
+  blockedDays: "Días bloqueados",
+  confirmedBookings: "Reservas confirmadas",
+  effect: "Los eventos de estos días llevan una etiqueta. Aun así puedes enviar una propuesta.",
+  noneBlocked: "Aún no hay. Bloquea vacaciones y otros trabajos para ver qué eventos coinciden.",
+};
