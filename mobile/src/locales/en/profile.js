@@ -18,6 +18,7 @@ export default {
   makeOffer: "Make an offer",
   takesNoOffers: "This act is unpublished, so it takes no direct offers.",
   share: "Share profile",
+  linkCopied: "Link copied",
   edit: "Edit profile",
   availability: "Availability",
   availabilityHint: "Block the days that are not free",
@@ -61,6 +62,8 @@ export default {
     riderNotes: "Rider notes",
     riderHint: "What you need on site. It goes into each new contract.",
     saved: "Profile saved",
+    refused: "This profile is not yours to edit",
+    refusedHint: "Only an act and its current representative can change it.",
   },
   gallery: {
     label: "Gallery",

@@ -18,6 +18,7 @@ export default {
   makeOffer: "Hacer una oferta",
   takesNoOffers: "Este perfil no está publicado, así que no recibe ofertas directas.",
   share: "Compartir perfil",
+  linkCopied: "Enlace copiado",
   edit: "Editar perfil",
   availability: "Disponibilidad",
   availabilityHint: "Bloquea los días que no están libres",
@@ -62,6 +63,8 @@ export default {
     riderNotes: "Notas del rider",
     riderHint: "Lo que necesitas en el lugar. Se incluye en cada contrato nuevo.",
     saved: "Perfil guardado",
+    refused: "No puedes editar este perfil",
+    refusedHint: "Solo pueden cambiarlo el artista y su representante actual.",
   },
   gallery: {
     label: "Galería",

@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from "expo-router";
+import { useGig } from "../../hooks/useGig";
+import { findListedRow } from "../../utils/findListedRow";
+import { QueryBoundary, Screen } from "../ui";
+import { hasContent } from "../ui/QueryBoundary";
+import BidderGigScreen from "./BidderGigScreen";
+import GigAboutCard from "./GigAboutCard";
+import GigSummaryCard from "./GigSummaryCard";
+import OwnGigScreen from "./OwnGigScreen";
+
+/** The server sends `lineup` to the gig's organizer and `acts` to the talent side. Anyone else only reads. */
+export default function GigScreen() {
+  const { id } = useLocalSearchParams();
+  const query = useGig(id);
+  const gig = hasContent(query) ? query.data : undefined;
+  if (gig?.lineup) return <OwnGigScreen key={id} gig={gig} />;
+  if (gig?.acts) return <BidderGigScreen key={id} gig={gig} />;
+
+  const known = gig ?? findListedRow(["discover"], id) ?? findListedRow(["gigs"], id);
+  return (
+    <Screen title={known?.title}>
+      {known ? <GigSummaryCard gig={known} /> : null}
+      <QueryBoundary query={query}>{() => <GigAboutCard gig={gig} />}</QueryBoundary>
+    </Screen>
+  );
+}
