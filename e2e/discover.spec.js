@@ -82,7 +82,7 @@ test("filters narrow the list, are remembered, and clear in one tap", async ({
   await tap(sheet(page), "Band", "radio");
   await tap(page, "Any date");
   await tap(sheet(page), "Next 30 days");
-  await tap(page, "Distance");
+  await tap(page, "50 mi");
   await tap(sheet(page), "10 mi", "radio");
   await tap(sheet(page), "Show gigs");
   await tap(page, "Min. budget");
@@ -112,7 +112,7 @@ test("location is used only on request; refused, the home city stays", async ({
       geolocation: { latitude, longitude },
     });
     await expectGigs(page, ["Home Show"]);
-    await tap(page, "Distance");
+    await tap(page, "50 mi");
     await tap(sheet(page), "Near me", "radio");
     return page;
   }

@@ -3,6 +3,7 @@ import { and, desc, eq, gte, isNull } from "drizzle-orm";
 import { gigNotice } from "../gigs/state.js";
 import { gigs } from "../gigs/tables.js";
 import { notify } from "../notifications/notify.js";
+import { firstRow, statement } from "../platform/statements.js";
 import { rosterLinks } from "../roster/tables.js";
 import { activeLink } from "../talent/authority.js";
 import { talents } from "../talent/tables.js";
@@ -13,7 +14,13 @@ import { gigMarks } from "./tables.js";
 
 const NOTICES_AT_ONCE = 500;
 
-function actsToAlert(ctx, gig) {
+const gigById = firstRow(({ db }, { gigId }) => db.select().from(gigs).where(eq(gigs.id, gigId)));
+
+const marksOn = statement(({ db }, { gigId }) =>
+  db.select().from(gigMarks).where(eq(gigMarks.gigId, gigId)),
+);
+
+const actsToAlert = statement((ctx, gig) => {
   const score = scoreSql(talents, gig);
   return ctx.db
     .select({
@@ -32,7 +39,7 @@ function actsToAlert(ctx, gig) {
       ),
     )
     .orderBy(desc(score), talents.id);
-}
+});
 
 function actsByUser(acts) {
   const byUser = new Map();
@@ -47,12 +54,12 @@ function actsByUser(acts) {
 
 /** Each person hears of a gig once, however many of their acts it suits and however often it is edited. */
 export async function sendMatchAlerts(ctx, gigId) {
-  const [gig] = await ctx.db.select().from(gigs).where(eq(gigs.id, gigId));
+  const gig = await gigById(ctx, { gigId });
   if (gigStatusAt(gig, ctx.clock.now()) !== "open") return;
 
   const readers = actsByUser(await actsToAlert(ctx, gig));
-  const marks = await ctx.db.select().from(gigMarks).where(eq(gigMarks.gigId, gigId));
-  for (const { userId } of marks) readers.delete(userId);
+  // Whoever saved or hid the gig has seen it.
+  for (const { userId } of await marksOn(ctx, { gigId })) readers.delete(userId);
 
   const notices = [...readers].map(([userId, [best, ...others]]) => ({
     ...gigNotice(

@@ -5,12 +5,13 @@ import { MAX as LAST_ID } from "uuid";
 import * as z from "zod";
 import { gigs } from "../gigs/tables.js";
 import { pageOf, readCursor } from "../platform/paging.js";
+import { statement } from "../platform/statements.js";
 import { selectCards, withBestScore } from "./cards.js";
 import { isNotHidden, isOnOffer, suitsAct, survivesCloserLook } from "./filters.js";
 import { constant, distanceKmSql, liesInStrip, stripsAround } from "./geoSql.js";
 import { bandsOf, lanesOf } from "./plan.js";
 import { budgetOverlaps, scoreAt } from "./scoreSql.js";
-import { PREFERENCE_TYPES, preparedVariants, readSearch } from "./search.js";
+import { PREFERENCE_TYPES, readSearch } from "./search.js";
 import { given, givenRows } from "./statementInput.js";
 
 // `offset 0` keeps a subquery whole, so that the statement runs in the order it is written in.
@@ -62,7 +63,7 @@ export function bestAfterCursor(scored, variant, scoreRange = sql`true`) {
 }
 
 // Bands are read one by one, best first, and the limit leaves the rest unread.
-const selectRanked = preparedVariants("discover", (db, variant) => {
+const selectRanked = statement(({ db }, _values, variant) => {
   const inBand = sql`score >= ${band.floor} and score < ${band.ceiling}`;
   const page = sql`select found.* from ${band.rows}
     cross join lateral (${bestAfterCursor(scoredNearby, variant, inBand)}) as found limit ${pageSize}`;
@@ -85,11 +86,10 @@ export async function discoverGigs(ctx, query) {
   const { acts, variant, values } = await readSearch(ctx, query);
   const paging = scorePaging(query);
   const lanes = acts.flatMap((act) => lanesOf(act, query.category));
-  const cards = await selectRanked(ctx, variant, {
-    ...values,
-    ...paging,
+  const plan = {
     lane: JSON.stringify(lanes),
     band: JSON.stringify(bandsOf(lanes, paging.afterScore)),
-  });
+  };
+  const cards = await selectRanked(ctx, { ...values, ...paging, ...plan }, variant);
   return pageOfCards(cards, query.limit);
 }

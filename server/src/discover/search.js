@@ -1,6 +1,6 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { requireCity } from "../cities/places.js";
-import { prepared } from "../platform/context.js";
+import { statement } from "../platform/statements.js";
 import { mayActFor, requireAct } from "../talent/authority.js";
 import { talents } from "../talent/tables.js";
 import { givenRows } from "./statementInput.js";
@@ -21,25 +21,18 @@ export const PREFERENCE_TYPES = {
 /** The acts of a search, inside a statement. */
 export const act = givenRows("act", { talentId: "uuid", stageName: "text", ...PREFERENCE_TYPES });
 
-/** A prepared statement for each variant that `build(db, variant)` is asked for. */
-export const preparedVariants = (name, build) => (ctx, variant, values) =>
-  prepared(`${name} ${Object.values(variant)}`, (db) => build(db, variant))(ctx, values);
-
-const selectSearchers = preparedVariants("searchers", (db, { role, named }) => {
-  const user = { role, id: sql.placeholder("userId"), talentId: sql.placeholder("ownActId") };
+const selectSearchers = statement(({ db, user }, { talentId }) => {
   const { id, stageName, categories, feeMin, feeMax, currency, lat, lng, travelRadiusKm } = talents;
   const preferences = { categories, feeMin, feeMax, currency, lat, lng, travelRadiusKm };
   return db
     .select({ talentId: id, stageName, ...preferences })
     .from(talents)
-    .where(and(mayActFor(user, id), named ? eq(id, sql.placeholder("talentId")) : undefined));
+    .where(and(mayActFor(user, id), talentId && eq(id, talentId)));
 });
 
 /** The named act, or else every act that the user may act for. */
 async function searchers(ctx, talentId) {
-  const { role, id: userId, talentId: ownActId } = ctx.user;
-  const variant = { role, named: Boolean(talentId) };
-  const acts = await selectSearchers(ctx, variant, { userId, ownActId, talentId });
+  const acts = await selectSearchers(ctx, { talentId });
   if (talentId && acts.length === 0) await requireAct(ctx, talentId);
   return acts;
 }

@@ -7,6 +7,7 @@ import { notify } from "../notifications/notify.js";
 import { transact } from "../platform/context.js";
 import { conflict, found } from "../platform/errors.js";
 import { pageOf } from "../platform/paging.js";
+import { firstRow, statement } from "../platform/statements.js";
 import { actSummary } from "../talent/queries.js";
 import { talents } from "../talent/tables.js";
 import { liveBidStatus } from "./cards.js";
@@ -20,16 +21,17 @@ const MAX_INVITATIONS = 500;
 const isInvited = (gigId) =>
   sql`${sql`exists (select from ${gigInvitations} where ${gigInvitations.gigId} = ${gigId} and ${gigInvitations.talentId} = ${talents.id})`}`;
 
-/** Published acts that would travel to the organizer's gig, by the score that they see for it. */
-export async function suggestActs(ctx, gigId, query) {
-  const [gig] = await ctx.db
+const ownGig = firstRow(({ db, user }, { gigId }) =>
+  db
     .select()
     .from(gigs)
-    .where(and(eq(gigs.id, gigId), eq(gigs.organizerId, ctx.user.id)));
-  const { afterScore, afterId, pageSize } = scorePaging(query);
-  const score = scoreSql(talents, found(gig));
+    .where(and(eq(gigs.id, gigId), eq(gigs.organizerId, user.id))),
+);
+
+const actsSuiting = statement(({ db }, { afterScore, afterId, pageSize, ...gig }) => {
+  const score = scoreSql(talents, gig);
   const { feeMin, feeMax, currency, lat, lng, travelRadiusKm } = talents;
-  const acts = await ctx.db
+  return db
     .select({
       ...actSummary,
       ...{ feeMin, feeMax, currency, lat, lng, travelRadiusKm, score },
@@ -40,13 +42,19 @@ export async function suggestActs(ctx, gigId, query) {
     .from(talents)
     .where(
       and(
-        eq(talents.published, true),
+        sql`${talents.published}`,
         travelsTo(talents, gig),
-        sql`(-${score}, ${talents.id}) > (${-afterScore}, ${afterId})`,
+        sql`(-${score}, ${talents.id}) > (-${afterScore}::float8, ${afterId})`,
       ),
     )
     .orderBy(desc(score), talents.id)
     .limit(pageSize);
+});
+
+/** Published acts that would travel to the organizer's gig, by the score that they see for it. */
+export async function suggestActs(ctx, gigId, query) {
+  const gig = found(await ownGig(ctx, { gigId }));
+  const acts = await actsSuiting(ctx, { ...gig, ...scorePaging(query) });
   return pageOf(
     acts,
     query.limit,

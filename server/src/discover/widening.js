@@ -2,12 +2,13 @@ import { widerRadii } from "@talent-booking/domain/matching";
 import { and, sql } from "drizzle-orm";
 import { gigs } from "../gigs/tables.js";
 import { invalidField } from "../platform/errors.js";
+import { statement } from "../platform/statements.js";
 import { isInCategory, isNotHidden, isOnOffer, survivesCloserLook } from "./filters.js";
 import { distanceKmSql, liesInStrip, stripsAround } from "./geoSql.js";
-import { act, preparedVariants, readSearch } from "./search.js";
+import { act, readSearch } from "./search.js";
 import { given } from "./statementInput.js";
 
-const countBeyondReach = preparedVariants("widening", (db, variant) => {
+const countBeyondReach = statement(({ db }, _values, variant) => {
   const radiusKm = given("radiusKm", "float8");
   const nearby = sql`select ${gigs.id} as gig_id, ${distanceKmSql(act, gigs)} as km from ${gigs}
     where ${liesInStrip(gigs)} and ${isOnOffer} and ${isInCategory} offset 0`;
@@ -32,7 +33,7 @@ export async function suggestWidening(ctx, query) {
   const [{ reachKm, travelRadiusKm }] = acts;
   let widening = { radiusKm: travelRadiusKm, count: 0 };
   for (const radiusKm of widerRadii(reachKm, travelRadiusKm)) {
-    const [{ count }] = await countBeyondReach(ctx, variant, { ...values, radiusKm });
+    const [{ count }] = await countBeyondReach(ctx, { ...values, radiusKm }, variant);
     widening = { radiusKm, count };
     if (count > 0) break;
   }

@@ -36,6 +36,8 @@ export default function FilterChips({ filters, searcher }) {
   const [open, setOpen] = useState(null);
   const OpenSheet = SHEETS[open];
   const chosen = chosenLabels(filters, searcher, t, format);
+  const radius = searcher.act && format.distance(searcher.act.travelRadiusKm);
+  const labelOf = (name) => chosen[name] || (name === "where" && radius) || t(`filters.${name}`);
   return (
     <>
       <ChipRow scroll>
@@ -45,7 +47,7 @@ export default function FilterChips({ filters, searcher }) {
         {Object.keys(SHEETS).map((name) => (
           <Chip
             key={name}
-            label={chosen[name] || t(`filters.${name}`)}
+            label={labelOf(name)}
             selected={Boolean(chosen[name])}
             onPress={() => setOpen(name)}
           />

@@ -30,6 +30,8 @@ export default function MatchCard({ gig, searcher }) {
   const standings = suitedStandings(gig, searcher);
   const match = searcher.matchOf(gig, gig.acts[0]?.talentId);
   const bidder = standings.find(isAvailable) ?? standings[0];
+  const distance =
+    match && (match.distanceKm < 1 ? t("nearby") : format.distance(match.distanceKm));
   const isHidden = mark === "hidden";
 
   return (
@@ -41,7 +43,7 @@ export default function MatchCard({ gig, searcher }) {
         corner={<BookmarkButton title={gig.title} mark={mark} toggle={toggle} />}
         facts={[
           { icon: CalendarDays, text: format.day(gig.startAt, gig.timeZone) },
-          { icon: MapPin, text: match && format.distance(match.distanceKm) },
+          { icon: MapPin, text: distance },
         ]}
         amount={format.moneyRange(gig.budgetMin, gig.budgetMax, gig.currency)}
         onPress={() => openScreen(`/gig/${gig.id}${bidder ? `?talentId=${bidder.talentId}` : ""}`)}

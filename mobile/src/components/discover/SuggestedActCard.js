@@ -37,7 +37,13 @@ export default function SuggestedActCard({ act, gig, invite }) {
       <Row wrap gap={6}>
         {progress ? <Tag tone="info" label={t(`suggested.progress.${progress}`)} /> : null}
         {fitTone ? <Tag tone={fitTone} label={t(`suggested.fit.${act.budgetFit}`)} /> : null}
-        <Tag label={t("suggested.away", { distance: format.distance(act.distanceKm) })} />
+        <Tag
+          label={
+            act.distanceKm < 1
+              ? t("nearby")
+              : t("suggested.away", { distance: format.distance(act.distanceKm) })
+          }
+        />
         {act.availability === "free" || act.bidStatus === "accepted" ? null : (
           <Tag tone="waiting" label={t("suggested.busy")} />
         )}

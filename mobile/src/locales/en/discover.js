@@ -1,6 +1,7 @@
 export default {
   around: "{{act}} · {{radius}} around {{place}}",
   allActs: "All talent · {{count}} acts",
+  nearby: "Nearby",
   search: "Search gigs",
   empty: "No gigs match yet — widen your radius.",
   emptyFiltered: "Your filters may be leaving some out.",

@@ -1,6 +1,7 @@
 export default {
   around: "{{act}} · {{radius}} desde {{place}}",
   allActs: "Todos los artistas · {{count}}",
+  nearby: "Muy cerca",
   search: "Buscar eventos",
   empty: "Aún no hay eventos para ti: amplía tu radio.",
   emptyFiltered: "Puede que tus filtros dejen fuera algunos.",
