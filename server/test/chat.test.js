@@ -2,9 +2,12 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { test } from "node:test";
-import { NOTIFY_AFTER_MS } from "../src/chat/commands.js";
+import { DAY } from "@talent-booking/domain/time";
+import { NOTIFY_AFTER_MS } from "../src/chat/reminders.js";
 import { makeThreadReadOnly } from "../src/chat/threads.js";
+import { uploadPhoto } from "../src/demo/photos.js";
 import { assertHas, assertRefused } from "./support/assertions.js";
+import { plainImage } from "./support/photos.js";
 import { useMarketplace } from "./support/useMarketplace.js";
 
 const market = await useMarketplace();
@@ -198,4 +201,61 @@ test("a representative's chats are listed by activity, for one act or all", asyn
     [[older.threadId], [newer.threadId], [newer.threadId]],
   );
   assert.equal(scoped.items[0].lastMessage, null);
+});
+
+test("one message sent from several sockets at once is stored once, leaving no gap", async () => {
+  const { organizer, act, threadId } = await openChat();
+  const devices = await Promise.all([1, 2, 3, 4].map(() => online(act, threadId)));
+  const answers = await Promise.all(
+    devices.map(({ say }) => say("Once", { clientTempId: "same" })),
+  );
+  assert.equal(new Set(answers.map(({ id }) => id)).size, 1);
+  assert.equal((await act.say("Next")).seq, 2);
+  assert.deepEqual(textsOf(await organizer.messages()), ["Next", "Once"]);
+});
+
+const somePhoto = async (person) => uploadPhoto(person, await plainImage(8, 8).png().toBuffer());
+const statusOfPhoto = async (person, url) =>
+  (await person.attempt.get(url.replace("/api", ""))).status;
+
+test("a photo can be sent only by its uploader, and read only in its thread", async () => {
+  const { organizer, act } = await openChat();
+  const imageUrl = await somePhoto(organizer);
+  assert.equal(await statusOfPhoto(act, imageUrl), 404);
+  assert.ok((await act.say("", { imageUrl })).error.fields.imageUrl);
+
+  assertHas(await organizer.say("", { imageUrl }), { text: "", imageUrl });
+  assert.equal(await statusOfPhoto(act, imageUrl), 200);
+  assert.equal(await statusOfPhoto(await market.talent(), imageUrl), 404);
+  assert.equal(await statusOfPhoto(market.signedOut, imageUrl), 404);
+});
+
+test("a removed representative loses the thread at once, on an open socket too", async () => {
+  const { organizer, act, threadId } = await openChat();
+  const agent = await online(await market.representative(), threadId);
+  const { inviteCode } = await agent.post("/roster/invites", { commissionPct: 10 });
+  await act.post(`/roster/invites/${inviteCode}/accept`);
+  const imageUrl = await somePhoto(organizer);
+  await organizer.say("Before", { imageUrl });
+  assertHas(await agent.say("On it"), { senderName: "Northside Agency" });
+
+  await act.delete(`/roster/${act.talentId}`);
+  await organizer.say("After");
+  assert.equal((await agent.say("Still here?")).error.code, "not_found");
+  assert.deepEqual(await agent.heard(), ["Before", "On it"]);
+  await assertRefused(agent.attempt.get(`/threads/${threadId}/messages`), 404);
+  assert.equal(await statusOfPhoto(agent, imageUrl), 404);
+  assert.deepEqual(await act.heard(), ["Before", "On it", "After"]);
+});
+
+test("deleting an account closes its chats, then empties its messages", async () => {
+  const { organizer, act } = await openChat();
+  await organizer.say("What is your number?");
+  await act.say("555 0100");
+  await act.delete("/me");
+  assert.equal((await organizer.say("Hello?")).error.code, "thread_read_only");
+  await market.goTo(market.clock.now(), 30 * DAY);
+  const [erased, kept] = await organizer.messages();
+  assert.deepEqual([erased.text, kept.text], ["", "What is your number?"]);
+  assert.notEqual(erased.senderName, act.displayName);
 });

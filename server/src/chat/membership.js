@@ -1,18 +1,19 @@
 import { and, eq } from "drizzle-orm";
 import { resolveAudiences } from "../notifications/audience.js";
 import { found } from "../platform/errors.js";
+import { firstRow } from "../platform/statements.js";
 import { isPartyTo } from "../talent/authority.js";
 import { threads } from "./tables.js";
 
-/** Asked on every event and request, so a removed representative loses a thread at once. */
-export async function requireThread(ctx, id, { lock } = {}) {
-  const query = ctx.db
+const findThread = firstRow(({ db, user }, { id }) =>
+  db
     .select()
     .from(threads)
-    .where(and(eq(threads.id, id), isPartyTo(ctx.user, threads)));
-  const [thread] = await (lock ? query.for("no key update") : query);
-  return found(thread);
-}
+    .where(and(eq(threads.id, id), isPartyTo(user, threads))),
+);
+
+/** Asked on every event and request, so a removed representative loses a thread at once. */
+export const requireThread = async (ctx, id) => found(await findThread(ctx, { id }));
 
 export async function memberIdsOf(ctx, { organizerId, talentId }) {
   const [members] = await resolveAudiences(ctx, [{ organizerId, talentId }]);

@@ -7,6 +7,7 @@ import { users } from "../accounts/tables.js";
 import { publicNameOf } from "../accounts/users.js";
 import { found } from "../platform/errors.js";
 import { pageOf, readCursor } from "../platform/paging.js";
+import { firstRow, statement } from "../platform/statements.js";
 import { isPartyTo } from "../talent/authority.js";
 import { actSummary } from "../talent/queries.js";
 import { talents } from "../talent/tables.js";
@@ -36,18 +37,25 @@ const selectThreads = (ctx, ...conditions) =>
     .leftJoin(threadReads, ownReadMark(ctx.user))
     .where(and(isPartyTo(ctx.user, threads), ...conditions));
 
-export const getThread = async (ctx, id) =>
-  found((await selectThreads(ctx, eq(threads.id, id)))[0]);
+const findThread = firstRow((ctx, { id }) => selectThreads(ctx, eq(threads.id, id)));
 
-export async function listThreads(ctx, { talentId, cursor, limit }) {
-  const last = readCursor(cursor, z.tuple([instant, idSchema]));
-  const rows = await selectThreads(
+export const getThread = async (ctx, id) => found(await findThread(ctx, { id }));
+
+const threadRows = statement((ctx, { talentId, lastActiveAt, lastId, rows }) =>
+  selectThreads(
     ctx,
     talentId && eq(threads.talentId, talentId),
-    last && sql`(${threads.activeAt}, ${threads.id}) < (${last[0]}, ${last[1]})`,
+    lastId && sql`(${threads.activeAt}, ${threads.id}) < (${lastActiveAt}, ${lastId})`,
   )
     .orderBy(desc(threads.activeAt), desc(threads.id))
-    .limit(limit + 1);
+    .limit(rows),
+);
+
+const threadPosition = z.tuple([instant, idSchema]);
+
+export async function listThreads(ctx, { talentId, cursor, limit }) {
+  const [lastActiveAt, lastId] = readCursor(cursor, threadPosition) ?? [];
+  const rows = await threadRows(ctx, { talentId, lastActiveAt, lastId, rows: limit + 1 });
   return pageOf(rows, limit, ({ activeAt, id }) => [activeAt, id]);
 }
 
@@ -63,12 +71,21 @@ export const selectMessages = (ctx) =>
     .from(messages)
     .innerJoin(users, eq(users.id, messages.senderId));
 
-export async function listMessages(ctx, threadId, { cursor, limit }) {
-  await requireThread(ctx, threadId);
-  const before = readCursor(cursor, z.int().min(1));
-  const rows = await selectMessages(ctx)
+const messageRows = statement((ctx, { threadId, before, rows }) =>
+  selectMessages(ctx)
     .where(and(eq(messages.threadId, threadId), before && lt(messages.seq, before)))
     .orderBy(desc(messages.seq))
-    .limit(limit + 1);
-  return pageOf(rows, limit, ({ seq }) => seq);
+    .limit(rows),
+);
+
+const messagePosition = z.int().min(1);
+
+export async function listMessages(ctx, threadId, { cursor, limit }) {
+  await requireThread(ctx, threadId);
+  const before = readCursor(cursor, messagePosition);
+  return pageOf(
+    await messageRows(ctx, { threadId, before, rows: limit + 1 }),
+    limit,
+    ({ seq }) => seq,
+  );
 }

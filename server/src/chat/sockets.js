@@ -1,7 +1,8 @@
 import { newMessageSchema, readSchema, typingSchema } from "@talent-booking/domain/schemas/chat";
 import { describeRefusal, parseInput, Refusal } from "../platform/errors.js";
 import { throttle } from "../platform/rateLimits.js";
-import { announceTyping, markThreadRead, sendMessage } from "./commands.js";
+import { announceTyping, markThreadRead } from "./presence.js";
+import { sendMessage } from "./sending.js";
 
 export const EVENTS_PER_MINUTE = 1200;
 const MAX_WAITING_EVENTS = 1000;

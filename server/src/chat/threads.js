@@ -1,30 +1,24 @@
-import { eq } from "drizzle-orm";
+import { insertInto, updateById } from "../platform/statements.js";
 import { threads } from "./tables.js";
+
+const insertThread = insertInto(threads);
+const updateThread = updateById(threads);
 
 /** Opens the conversation about an offer or a booking, and returns its id. */
 export async function openThread(ctx, { organizerId, talentId, title, subject }) {
-  const [thread] = await ctx.db
-    .insert(threads)
-    .values({
-      organizerId,
-      talentId,
-      title,
-      subjectType: subject.type,
-      subjectId: subject.id,
-      activeAt: ctx.clock.now(),
-    })
-    .returning({ id: threads.id });
+  const thread = await insertThread(ctx, {
+    organizerId,
+    talentId,
+    title,
+    subjectType: subject.type,
+    subjectId: subject.id,
+    activeAt: ctx.clock.now(),
+  });
   return thread.id;
 }
 
 /** An accepted offer's thread carries on as the booking's. */
-export async function handThreadTo(ctx, threadId, subject) {
-  await ctx.db
-    .update(threads)
-    .set({ subjectType: subject.type, subjectId: subject.id })
-    .where(eq(threads.id, threadId));
-}
+export const handThreadTo = (ctx, id, subject) =>
+  updateThread(ctx, { id, subjectType: subject.type, subjectId: subject.id });
 
-export async function makeThreadReadOnly(ctx, threadId) {
-  await ctx.db.update(threads).set({ readOnly: true }).where(eq(threads.id, threadId));
-}
+export const makeThreadReadOnly = (ctx, id) => updateThread(ctx, { id, readOnly: true });

@@ -1,4 +1,5 @@
 import { and, count, eq, gt, sql } from "drizzle-orm";
+import { firstRow } from "../platform/statements.js";
 import { isPartyTo } from "../talent/authority.js";
 import { threadReads, threads } from "./tables.js";
 
@@ -8,18 +9,20 @@ export const ownReadMark = (user) =>
 
 export const ownReadSeq = sql`coalesce(${threadReads.readSeq}, 0)`.mapWith(Number);
 
-/** How many of the user's threads hold messages that they have not read, for one act or all. */
-export async function countUnreadThreads(ctx, talentId) {
-  const [{ unread }] = await ctx.db
+const unreadThreads = firstRow(({ db, user }, { talentId }) =>
+  db
     .select({ unread: count() })
     .from(threads)
-    .leftJoin(threadReads, ownReadMark(ctx.user))
+    .leftJoin(threadReads, ownReadMark(user))
     .where(
       and(
-        isPartyTo(ctx.user, threads),
+        isPartyTo(user, threads),
         talentId && eq(threads.talentId, talentId),
         gt(threads.lastSeq, ownReadSeq),
       ),
-    );
-  return unread;
-}
+    ),
+);
+
+/** How many of the user's threads hold messages that they have not read, for one act or all. */
+export const countUnreadThreads = async (ctx, talentId) =>
+  (await unreadThreads(ctx, { talentId })).unread;

@@ -3,13 +3,13 @@ import { users } from "../accounts/tables.js";
 import { publicNameOf } from "../accounts/users.js";
 import { bookings } from "../bookings/tables.js";
 import { found } from "../platform/errors.js";
-import { newestFirst, pageOf } from "../platform/paging.js";
+import { newestFirstList } from "../platform/paging.js";
 import { conversations, supportMessages } from "./tables.js";
 
 export const isStaff = (user) => user.role === "support";
 
-const selectConversations = (ctx, ...conditions) =>
-  ctx.db
+const selectConversations = ({ db }) =>
+  db
     .select({
       ...getTableColumns(conversations),
       bookingTitle: bookings.title,
@@ -17,35 +17,35 @@ const selectConversations = (ctx, ...conditions) =>
     })
     .from(conversations)
     .innerJoin(users, eq(users.id, conversations.userId))
-    .leftJoin(bookings, eq(bookings.id, conversations.bookingId))
-    .where(
-      and(isStaff(ctx.user) ? undefined : eq(conversations.userId, ctx.user.id), ...conditions),
-    );
+    .leftJoin(bookings, eq(bookings.id, conversations.bookingId));
 
-export const getConversation = async (ctx, id) =>
-  found((await selectConversations(ctx, eq(conversations.id, id)))[0]);
+const visibleTo = (user) => (isStaff(user) ? undefined : eq(conversations.userId, user.id));
 
-export async function listConversations(ctx, { status, bookingId, cursor, limit }) {
-  const { after, order } = newestFirst(conversations.id, cursor);
-  const rows = await selectConversations(
-    ctx,
-    status && eq(conversations.status, status),
-    bookingId && eq(conversations.bookingId, bookingId),
-    after,
-  )
-    .orderBy(order)
-    .limit(limit + 1);
-  return pageOf(rows, limit, ({ id }) => id);
+export async function getConversation(ctx, id) {
+  const [conversation] = await selectConversations(ctx).where(
+    and(eq(conversations.id, id), visibleTo(ctx.user)),
+  );
+  return found(conversation);
 }
 
-export async function listSupportMessages(ctx, conversationId, { cursor, limit }) {
+export const listConversations = newestFirstList(
+  conversations.id,
+  (ctx, { status, bookingId }) => ({
+    select: selectConversations(ctx),
+    where: and(
+      visibleTo(ctx.user),
+      status && eq(conversations.status, status),
+      bookingId && eq(conversations.bookingId, bookingId),
+    ),
+  }),
+);
+
+const messagesOf = newestFirstList(supportMessages.id, ({ db }, { conversationId }) => ({
+  select: db.select().from(supportMessages),
+  where: eq(supportMessages.conversationId, conversationId),
+}));
+
+export async function listSupportMessages(ctx, conversationId, page) {
   await getConversation(ctx, conversationId);
-  const { after, order } = newestFirst(supportMessages.id, cursor);
-  const rows = await ctx.db
-    .select()
-    .from(supportMessages)
-    .where(and(eq(supportMessages.conversationId, conversationId), after))
-    .orderBy(order)
-    .limit(limit + 1);
-  return pageOf(rows, limit, ({ id }) => id);
+  return messagesOf(ctx, { conversationId, ...page });
 }

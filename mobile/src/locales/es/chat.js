@@ -1,1 +1,27 @@
-export default {};
+export default {
+  noChats: "Aún no hay chats",
+  howChatsStart: "Cada oferta y cada reserva tienen su propio chat.",
+  findGigs: "Buscar eventos",
+  findTalent: "Buscar artistas",
+  noMessages: "Aún no hay mensajes",
+  sayHello:
+    "Usa este chat para acordar el montaje, los horarios y cualquier otro detalle del evento.",
+  youWrote: "Tú: {{text}}",
+  unread_one: "{{count}} mensaje sin leer",
+  unread_other: "{{count}} mensajes sin leer",
+  closed: "Cerrado",
+  closedTitle: "Este chat está cerrado",
+  closedWhy: "Su oferta terminó, o la otra parte se dio de baja. Puedes seguir leyéndolo.",
+  open: { booking: "Abrir la reserva", offer: "Abrir la oferta" },
+  message: "Mensaje",
+  send: "Enviar",
+  addPhoto: "Enviar una foto",
+  photo: "Foto",
+  openPhoto: "Abrir la foto",
+  photoGone: "Esta foto ya no está en el dispositivo. Vuelve a elegirla.",
+  removed: "Mensaje eliminado",
+  typing: "{{name}} está escribiendo…",
+  today: "Hoy",
+  older: "Ver mensajes anteriores",
+  delivery: { pending: "Pendiente", sent: "Enviado", read: "Leído", refused: "No enviado" },
+};

@@ -1,4 +1,4 @@
 export default {
-  errors: { thread_read_only: "This chat is closed, because its offer has ended." },
+  errors: { thread_read_only: "This chat is closed." },
   notifications: { chat: { unread: { title: "New message", body: "{{title}}, {{act}}." } } },
 };

@@ -1,4 +1,4 @@
 export default {
-  errors: { thread_read_only: "Este chat está cerrado porque su oferta ya terminó." },
+  errors: { thread_read_only: "Este chat está cerrado." },
   notifications: { chat: { unread: { title: "Mensaje nuevo", body: "{{title}}, {{act}}." } } },
 };

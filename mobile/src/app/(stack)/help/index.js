@@ -1,1 +1,1 @@
-export { default } from "../../../components/ui/Screen";
+export { default } from "../../../components/help/HelpScreen";

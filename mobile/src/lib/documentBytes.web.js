@@ -1,0 +1,1 @@
+export const documentBytes = ({ file }) => file.arrayBuffer();
