@@ -7,7 +7,11 @@ import { assertHas, assertRefused } from "./support/assertions.js";
 import { useMarketplace } from "./support/useMarketplace.js";
 
 const market = await useMarketplace();
-const [organizer, act, agency] = [await market.organizer(), await market.talent(), await market.representative()];
+const [organizer, act, agency] = [
+  await market.organizer(),
+  await market.talent(),
+  await market.representative(),
+];
 
 const keyed = (key) => ({ "idempotency-key": key });
 const JSON_TYPE = { "content-type": "application/json" };
@@ -39,7 +43,8 @@ describe("Idempotency-Key", () => {
   test("a representative who has lost the act gets no replay", async () => {
     const { talentId } = await market.managedAct(agency);
     const gig = await market.postGig(organizer);
-    const bid = () => agency.attempt.post(`/gigs/${gig.id}/bids`, { talentId, amount: 5000 }, keyed("three"));
+    const bid = () =>
+      agency.attempt.post(`/gigs/${gig.id}/bids`, { talentId, amount: 5000 }, keyed("three"));
     assert.equal((await bid()).status, 200);
     await agency.delete(`/roster/${talentId}`);
     await assertRefused(bid(), 403, "not_your_act");
@@ -49,12 +54,26 @@ describe("Idempotency-Key", () => {
 describe("errors", () => {
   test("unreadable, oversized and misaddressed requests get the one form of error", async () => {
     await assertRefused(organizer.attempt.post("/gigs", "{", JSON_TYPE), 400, "malformed_request");
-    await assertRefused(organizer.attempt.post("/gigs", "[".repeat(50_000) + "]".repeat(50_000), JSON_TYPE), 400, "invalid_input");
-    await assertRefused(organizer.attempt.post("/gigs", { title: "x".repeat(600_000) }), 413, "too_large");
+    await assertRefused(
+      organizer.attempt.post("/gigs", "[".repeat(50_000) + "]".repeat(50_000), JSON_TYPE),
+      400,
+      "malformed_request",
+    );
+    await assertRefused(
+      organizer.attempt.post("/gigs", { title: "x".repeat(600_000) }),
+      413,
+      "too_large",
+    );
     await assertRefused(organizer.attempt.get("/gigs/not-an-id"), 404, "not_found");
     await assertRefused(organizer.attempt.get("/nowhere"), 404, "not_found");
-    assert.deepEqual(Object.keys((await assertRefused(organizer.attempt.get("/gigs?cursor=zzz"), 400)).fields), ["cursor"]);
-    assert.deepEqual(Object.keys((await assertRefused(organizer.attempt.get("/gigs?limit=101"), 400)).fields), ["limit"]);
+    assert.deepEqual(
+      Object.keys((await assertRefused(organizer.attempt.get("/gigs?cursor=zzz"), 400)).fields),
+      ["cursor"],
+    );
+    assert.deepEqual(
+      Object.keys((await assertRefused(organizer.attempt.get("/gigs?limit=101"), 400)).fields),
+      ["limit"],
+    );
   });
 
   test("a command with no body may still be labelled as JSON", async () => {
@@ -78,7 +97,12 @@ describe("profiles", () => {
     const stranger = await market.organizer();
     await assertRefused(stranger.attempt.get(path), 404);
     await market.bid(act, await market.postGig(stranger));
-    assertHas(await stranger.get(path), { published: false, canManage: false, payoutAccountId: undefined, commissionPct: undefined });
+    assertHas(await stranger.get(path), {
+      published: false,
+      canManage: false,
+      payoutAccountId: undefined,
+      commissionPct: undefined,
+    });
     await assertRefused(agency.attempt.get(path), 404);
     await act.patch(path, { published: true });
     assert.equal((await agency.get(path)).stageName, "Velvet Hour");
@@ -87,8 +111,15 @@ describe("profiles", () => {
   test("a change that breaks a rule, even against a stored value, changes nothing", async () => {
     await act.patch(path, { feeMin: 1000, feeMax: 2000 });
     const media = (url) => ({ media: [{ type: "video", url }] });
-    const faults = [{ feeMin: 2001 }, { bio: "x".repeat(1001) }, { travelRadiusKm: 0 }, media("javascript:alert(1)"), media("file:///etc/hosts")];
-    for (const fault of faults) await assertRefused(act.attempt.patch(path, { stageName: "Changed", ...fault }), 400);
+    const faults = [
+      { feeMin: 2001 },
+      { bio: "x".repeat(1001) },
+      { travelRadiusKm: 0 },
+      media("javascript:alert(1)"),
+      media("file:///etc/hosts"),
+    ];
+    for (const fault of faults)
+      await assertRefused(act.attempt.patch(path, { stageName: "Changed", ...fault }), 400);
     assertHas(await act.get(path), { stageName: "Velvet Hour", feeMin: 1000, media: [] });
   });
 });
@@ -97,7 +128,9 @@ describe("notifications", () => {
   test("they are worded in the reader's language, counted until read, and can be muted by group", async () => {
     const host = await market.organizer();
     await market.bid(act, await market.postGig(host), 90_000);
-    const { items: [notification] } = await host.get("/notifications", undefined, { "accept-language": "es" });
+    const {
+      items: [notification],
+    } = await host.get("/notifications", undefined, { "accept-language": "es" });
     assert.match(notification.title, /^Velvet Hour propone 900/);
     assert.equal((await host.get("/me/badges")).notifications, 1);
     await host.post("/notifications/read", { id: notification.id });
@@ -114,9 +147,19 @@ describe("notifications", () => {
     const owner = await market.talent({ stageName: "Juniper Lane" });
     const { inviteCode } = await agency.post("/roster/invites", { commissionPct: 10 });
     await owner.post(`/roster/invites/${inviteCode}/accept`);
-    const { id } = await market.book({ organizer, act: { ...agency, talentId: owner.talentId }, to: "awaiting_payment" });
+    const { id } = await market.book({
+      organizer,
+      act: { ...agency, talentId: owner.talentId },
+      to: "awaiting_payment",
+    });
     await agency.post(`/bookings/${id}/cancel`);
-    const byAgency = (await owner.get("/notifications")).items.map(({ title }) => title).filter((title) => title.startsWith("Northside"));
-    assert.deepEqual(byAgency, ["Northside Agency cancelled the booking", "Northside Agency signed the contract", "Northside Agency bid $1,000 for Juniper Lane"]);
+    const byAgency = (await owner.get("/notifications")).items
+      .map(({ title }) => title)
+      .filter((title) => title.startsWith("Northside"));
+    assert.deepEqual(byAgency, [
+      "Northside Agency cancelled the booking",
+      "Northside Agency signed the contract",
+      "Northside Agency bid $1,000 for Juniper Lane",
+    ]);
   });
 });

@@ -13,9 +13,15 @@ const market = await useMarketplace({ gateway, env: { LOG_LEVEL: "silent" } });
 const [organizer, act] = [await market.organizer(), await market.talent()];
 
 const book = (to) => market.book({ organizer, act, to });
-const tryPay = ({ id }, key) => organizer.attempt.post(`/bookings/${id}/pay`, { cardId: organizer.cardId }, key && { "idempotency-key": key });
+const tryPay = ({ id }, key) =>
+  organizer.attempt.post(
+    `/bookings/${id}/pay`,
+    { cardId: organizer.cardId },
+    key && { "idempotency-key": key },
+  );
 const reread = ({ id }) => act.get(`/bookings/${id}`);
-const failOn = (target, fault) => (gateway.fault = (operation) => (operation === target ? fault : undefined));
+const failOn = (target, fault) =>
+  (gateway.fault = (operation) => (operation === target ? fault : undefined));
 
 async function recover(after = 15 * MINUTE) {
   gateway.fault = () => undefined;
@@ -28,8 +34,12 @@ test("paying twice, with one key or two, makes one charge", async () => {
   const [sameKey, twoKeys] = [await book("awaiting_payment"), await book("awaiting_payment")];
   assert.deepEqual(await statusesOf([tryPay(sameKey, "a"), tryPay(sameKey, "a")]), [200, 200]);
   assert.equal((await tryPay(sameKey, "a")).body.status, "confirmed");
-  assert.deepEqual(await statusesOf([tryPay(twoKeys, "b"), tryPay(twoKeys, "c"), tryPay(twoKeys)]), [200, 409, 409]);
-  for (const { id } of [sameKey, twoKeys]) assert.deepEqual(gateway.moved(id), [["charge", 105_000]]);
+  assert.deepEqual(
+    await statusesOf([tryPay(twoKeys, "b"), tryPay(twoKeys, "c"), tryPay(twoKeys)]),
+    [200, 409, 409],
+  );
+  for (const { id } of [sameKey, twoKeys])
+    assert.deepEqual(gateway.moved(id), [["charge", 105_000]]);
 });
 
 for (const fault of ["lost", "unreachable"]) {
@@ -39,8 +49,16 @@ for (const fault of ["lost", "unreachable"]) {
     await assertRefused(tryPay(booking), 409, "payment_in_progress");
     assertHas(await reread(booking), { status: "awaiting_payment", charging: true, actions: [] });
     await assertRefused(tryPay(booking), 409, "payment_in_progress");
-    await assertRefused(act.attempt.patch(`/bookings/${booking.id}/contract`, { version: 1, fee: 5 }), 409, "payment_in_progress");
-    await assertRefused(act.attempt.post(`/bookings/${booking.id}/cancel`), 409, "payment_in_progress");
+    await assertRefused(
+      act.attempt.patch(`/bookings/${booking.id}/contract`, { version: 1, fee: 5 }),
+      409,
+      "payment_in_progress",
+    );
+    await assertRefused(
+      act.attempt.post(`/bookings/${booking.id}/cancel`),
+      409,
+      "payment_in_progress",
+    );
 
     await recover();
     assert.equal((await reread(booking)).status, "confirmed");
@@ -60,13 +78,22 @@ test("a charge still unanswered at the start confirms the booking rather than le
 });
 
 test("paying against an edit or a cancellation charges the current invoice, or nothing", async () => {
-  const rivals = [({ id }) => act.attempt.patch(`/bookings/${id}/contract`, { version: 1, fee: 200_000 }), ({ id }) => act.attempt.post(`/bookings/${id}/cancel`, { refund: 0 })];
+  const rivals = [
+    ({ id }) => act.attempt.patch(`/bookings/${id}/contract`, { version: 1, fee: 200_000 }),
+    ({ id }) => act.attempt.post(`/bookings/${id}/cancel`, { refund: 0 }),
+  ];
   for (let round = 0; round < 12; round++) {
     const booking = await book("awaiting_payment");
     const calls = [() => tryPay(booking), () => rivals[round % 2](booking)];
-    assert.deepEqual(await statusesOf((round < 6 ? calls : calls.reverse()).map((call) => call())), [200, 409]);
+    assert.deepEqual(
+      await statusesOf((round < 6 ? calls : calls.reverse()).map((call) => call())),
+      [200, 409],
+    );
     const { invoice } = await reread(booking);
-    assert.deepEqual(gateway.moved(booking.id), invoice.status === "paid" ? [["charge", invoice.total]] : []);
+    assert.deepEqual(
+      gateway.moved(booking.id),
+      invoice.status === "paid" ? [["charge", invoice.total]] : [],
+    );
   }
 });
 
@@ -77,13 +104,19 @@ test("a payout whose answer was lost stays in transit, and is made once", async 
   assert.equal((await reread(booking)).payout.status, "in_transit");
   await recover();
   assert.equal((await reread(booking)).status, "paid_out");
-  assert.deepEqual(gateway.moved(booking.id), [["charge", 105_000], ["transfer", 100_000]]);
+  assert.deepEqual(gateway.moved(booking.id), [
+    ["charge", 105_000],
+    ["transfer", 100_000],
+  ]);
 });
 
 test("a refused refund is retried alone, and the invoice says refunded only once it is", async () => {
   const booking = await book();
   failOn("refund", "refused");
-  assertHas((await organizer.post(`/bookings/${booking.id}/cancel`, { refund: 105_000 })).invoice, { status: "paid", refundedAmount: 0 });
+  assertHas((await organizer.post(`/bookings/${booking.id}/cancel`, { refund: 105_000 })).invoice, {
+    status: "paid",
+    refundedAmount: 0,
+  });
   await market.runJobs();
   await recover(DAY);
   assertHas((await reread(booking)).invoice, { status: "refunded", refundedAmount: 105_000 });
@@ -97,7 +130,10 @@ test("test money never reaches another gateway, and a test card pays for nothing
   const onTestServer = clientFor(testServer, organizer.id);
   const testCard = await onTestServer.post("/me/cards", { number: "4242424242424242" });
   const booking = await book("awaiting_payment");
-  await assertRefused(organizer.attempt.post(`/bookings/${booking.id}/pay`, { cardId: testCard.id }), 404);
+  await assertRefused(
+    organizer.attempt.post(`/bookings/${booking.id}/pay`, { cardId: testCard.id }),
+    404,
+  );
   await onTestServer.post(`/bookings/${booking.id}/pay`, { cardId: testCard.id });
 
   await market.goTo(booking.completesAt);

@@ -10,17 +10,29 @@ const organizer = await market.organizer();
 const act = await market.talent();
 const agency = await market.representative();
 const roster = [];
-for (let number = 1; number <= 10; number++) roster.push(await market.managedAct(agency, { stageName: `Act ${number}` }));
+for (let number = 1; number <= 10; number++)
+  roster.push(await market.managedAct(agency, { stageName: `Act ${number}` }));
 
-const tryBid = (bidder, gig, amount) => bidder.attempt.post(`/gigs/${gig.id}/bids`, { talentId: bidder.talentId, amount });
+const tryBid = (bidder, gig, amount) =>
+  bidder.attempt.post(`/gigs/${gig.id}/bids`, { talentId: bidder.talentId, amount });
 const tryAccept = ({ id, amount }) => organizer.attempt.post(`/bids/${id}/accept`, { amount });
 const latestNotice = async (person) => (await person.get("/notifications")).items[0];
 
 describe("posting a gig", () => {
   test("the city gives the coordinates and the zone, unless coordinates are set", async () => {
     const { lat, lng } = cityNamed("Berlin");
-    assertHas(await market.postGig(organizer, { city: "Berlin" }), { status: "open", city: "Berlin", timeZone: "Europe/Berlin", lat, lng, slots: 1 });
-    assertHas(await market.postGig(organizer, { lat: 30.4, lng: -97.9 }), { lat: 30.4, lng: -97.9 });
+    assertHas(await market.postGig(organizer, { city: "Berlin" }), {
+      status: "open",
+      city: "Berlin",
+      timeZone: "Europe/Berlin",
+      lat,
+      lng,
+      slots: 1,
+    });
+    assertHas(await market.postGig(organizer, { lat: 30.4, lng: -97.9 }), {
+      lat: 30.4,
+      lng: -97.9,
+    });
   });
 
   test("invalid input names its field and stores nothing", async () => {
@@ -44,14 +56,20 @@ describe("posting a gig", () => {
       ["lng", { lat: 30 }],
     ];
     for (const [field, fields] of faults) {
-      const error = await assertRefused(author.attempt.post("/gigs", { ...market.gigFields(), ...fields }), 400);
+      const error = await assertRefused(
+        author.attempt.post("/gigs", { ...market.gigFields(), ...fields }),
+        400,
+      );
       assert.deepEqual(Object.keys(error.fields), [field], JSON.stringify(fields));
     }
     assert.deepEqual((await author.get("/gigs")).items, []);
   });
 
   test("field messages follow Accept-Language", async () => {
-    const { fields } = await assertRefused(organizer.attempt.post("/gigs", {}, { "accept-language": "es-MX" }), 400);
+    const { fields } = await assertRefused(
+      organizer.attempt.post("/gigs", {}, { "accept-language": "es-MX" }),
+      400,
+    );
     assert.equal(fields.title, "Este campo es obligatorio.");
   });
 });
@@ -62,31 +80,48 @@ describe("bidding", () => {
     await assertRefused(tryBid(act, gig, 0), 400);
     assert.match((await assertRefused(tryBid(act, gig, 300_001), 400)).fields.amount, /\$3,000/);
     const bid = await market.bid(act, gig, 300_000);
-    for (const amount of [0, 300_001]) await assertRefused(act.attempt.patch(`/bids/${bid.id}`, { amount }), 400);
-    assertHas(await act.patch(`/bids/${bid.id}`, { amount: 300_000, message: "Final." }), { amount: 300_000, message: "Final." });
+    for (const amount of [0, 300_001])
+      await assertRefused(act.attempt.patch(`/bids/${bid.id}`, { amount }), 400);
+    assertHas(await act.patch(`/bids/${bid.id}`, { amount: 300_000, message: "Final." }), {
+      amount: 300_000,
+      message: "Final.",
+    });
   });
 
   test("an act has one pending bid, and may bid again after withdrawing or being declined", async () => {
     const gig = await market.postGig(organizer);
     const first = await market.bid(act, gig);
-    assert.equal((await assertRefused(tryBid(act, gig, 5000), 409)).message, "You already have a pending bid");
+    assert.equal(
+      (await assertRefused(tryBid(act, gig, 5000), 409)).message,
+      "You already have a pending bid",
+    );
     await act.post(`/bids/${first.id}/withdraw`);
     const second = await market.bid(act, gig);
     await organizer.post(`/bids/${second.id}/decline`, { note: "Too loud for the room" });
-    assertHas(await act.get(`/bids/${second.id}`), { status: "declined", note: "Too loud for the room" });
+    assertHas(await act.get(`/bids/${second.id}`), {
+      status: "declined",
+      note: "Too loud for the room",
+    });
     assert.equal((await market.bid(act, gig)).status, "pending");
   });
 
   test("bids are sealed, and neither side sees the other's private marks", async () => {
     const gig = await market.postGig(organizer);
     const [own, rival] = [await market.bid(act, gig), await market.bid(roster[0], gig)];
-    assert.deepEqual((await act.get(`/gigs/${gig.id}/bids`)).items.map(({ id }) => id), [own.id]);
+    assert.deepEqual(
+      (await act.get(`/gigs/${gig.id}/bids`)).items.map(({ id }) => id),
+      [own.id],
+    );
     assert.equal((await act.get(`/gigs/${gig.id}`)).bidCount, 2);
     await assertRefused(act.attempt.get(`/bids/${rival.id}`), 404);
 
     await organizer.put(`/bids/${rival.id}/shortlist`, { shortlisted: true });
     assert.doesNotMatch(JSON.stringify(await organizer.get(`/gigs/${gig.id}/bids`)), /commission/i);
-    assertHas(await agency.get(`/bids/${rival.id}`), { shortlisted: undefined, commissionPct: 20, placedByUserId: agency.id });
+    assertHas(await agency.get(`/bids/${rival.id}`), {
+      shortlisted: undefined,
+      commissionPct: 20,
+      placedByUserId: agency.id,
+    });
   });
 
   test("a bid is seen once the organizer has listed it, and unseen again when revised", async () => {
@@ -100,17 +135,24 @@ describe("bidding", () => {
 
   test("bids page in each order without gaps or repeats", async () => {
     const gig = await market.postGig(organizer);
-    for (const [position, bidder] of roster.entries()) await market.bid(bidder, gig, 1000 + (position % 3));
+    for (const [position, bidder] of roster.entries())
+      await market.bid(bidder, gig, 1000 + (position % 3));
     for (const sort of ["newest", "lowest", "match"]) {
       const paged = [];
       let cursor = "";
       do {
-        const page = await organizer.get(`/gigs/${gig.id}/bids?sort=${sort}&limit=3&cursor=${cursor}`);
+        const page = await organizer.get(
+          `/gigs/${gig.id}/bids?sort=${sort}&limit=3&cursor=${cursor}`,
+        );
         paged.push(...page.items);
         cursor = page.nextCursor;
       } while (cursor);
       assert.equal(new Set(paged.map(({ id }) => id)).size, 10);
-      if (sort === "lowest") assert.deepEqual(paged.map(({ amount }) => amount), paged.map(({ amount }) => amount).sort());
+      if (sort === "lowest")
+        assert.deepEqual(
+          paged.map(({ amount }) => amount),
+          paged.map(({ amount }) => amount).sort(),
+        );
     }
   });
 
@@ -118,15 +160,26 @@ describe("bidding", () => {
     const gig = await market.postGig(organizer, { slots: 2 });
     const [early, unanswered] = [await market.bid(roster[0], gig), await market.bid(act, gig)];
     market.clock.set(gig.bidDeadline);
-    assert.equal((await assertRefused(tryBid(roster[1], gig, 5000), 409)).message, "Bidding closed");
+    assert.equal(
+      (await assertRefused(tryBid(roster[1], gig, 5000), 409)).message,
+      "Bidding closed",
+    );
     assertHas(await act.get(`/gigs/${gig.id}`), { status: "closed", actions: [] });
     assert.equal((await tryAccept(early)).status, 200);
 
     market.clock.set(gig.startAt);
     await assertRefused(tryAccept(unanswered), 409);
-    assertHas(await act.get(`/bids/${unanswered.id}`), { status: "expired", endReason: "gig_started", actions: [] });
+    assertHas(await act.get(`/bids/${unanswered.id}`), {
+      status: "expired",
+      endReason: "gig_started",
+      actions: [],
+    });
     await market.runJobs();
-    assert.ok((await act.get("/notifications?limit=100")).items.some(({ kind, subject }) => kind === "bids.gig_started" && subject.id === gig.id));
+    assert.ok(
+      (await act.get("/notifications?limit=100")).items.some(
+        ({ kind, subject }) => kind === "bids.gig_started" && subject.id === gig.id,
+      ),
+    );
   });
 
   test("accepting names the amount that was on screen", async () => {
@@ -145,19 +198,31 @@ describe("a lineup", () => {
       booked.push(await market.book({ organizer, act: bidder, gig, amount: 33_333, to: "draft" }));
       await assertRefused(tryBid(bidder, gig, 5000), 409);
     }
-    assertHas(await organizer.get(`/gigs/${gig.id}`), { status: "filled", slotsFilled: 3, committed: 105_000 });
+    assertHas(await organizer.get(`/gigs/${gig.id}`), {
+      status: "filled",
+      slotsFilled: 3,
+      committed: 105_000,
+    });
     assertHas(await act.get(`/bids/${unlucky.id}`), { status: "declined", endReason: "filled" });
 
     await organizer.post(`/bookings/${booked[0].id}/cancel`);
     assertHas(await organizer.get(`/gigs/${gig.id}`), { status: "closed", slotsFilled: 2 });
-    assert.equal((await organizer.post(`/gigs/${gig.id}/reopen`, { inviteEarlierBidders: true })).status, "open");
+    assert.equal(
+      (await organizer.post(`/gigs/${gig.id}/reopen`, { inviteEarlierBidders: true })).status,
+      "open",
+    );
     assert.equal((await latestNotice(act)).kind, "bids.reopened");
     assert.equal((await market.book({ organizer, act, gig, to: "draft" })).status, "draft");
   });
 
   test("changing the time, place or currency expires bids; other edits do not", async () => {
     const later = new Date(+market.gigFields().endAt + HOUR);
-    for (const [changes, status] of [[{ title: "Renamed", budgetMax: 200_000 }, "pending"], [{ endAt: later }, "expired"], [{ cityId: cityNamed("Dallas").id }, "expired"], [{ currency: "EUR" }, "expired"]]) {
+    for (const [changes, status] of [
+      [{ title: "Renamed", budgetMax: 200_000 }, "pending"],
+      [{ endAt: later }, "expired"],
+      [{ cityId: cityNamed("Dallas").id }, "expired"],
+      [{ currency: "EUR" }, "expired"],
+    ]) {
       const gig = await market.postGig(organizer);
       const bid = await market.bid(act, gig);
       await organizer.patch(`/gigs/${gig.id}`, changes);
@@ -168,8 +233,13 @@ describe("a lineup", () => {
 
   test("a gig with a live booking cannot be moved, cancelled or given too few slots", async () => {
     const gig = await market.postGig(organizer, { slots: 3 });
-    for (const bidder of roster.slice(0, 2)) await market.book({ organizer, act: bidder, gig, to: "draft" });
-    await assertRefused(organizer.attempt.patch(`/gigs/${gig.id}`, { venueName: "Elsewhere" }), 409, "gig_has_bookings");
+    for (const bidder of roster.slice(0, 2))
+      await market.book({ organizer, act: bidder, gig, to: "draft" });
+    await assertRefused(
+      organizer.attempt.patch(`/gigs/${gig.id}`, { venueName: "Elsewhere" }),
+      409,
+      "gig_has_bookings",
+    );
     await assertRefused(organizer.attempt.post(`/gigs/${gig.id}/cancel`), 409, "gig_has_bookings");
     await assertRefused(organizer.attempt.patch(`/gigs/${gig.id}`, { slots: 1 }), 400);
     assert.equal((await organizer.patch(`/gigs/${gig.id}`, { slots: 2 })).status, "filled");
@@ -191,7 +261,13 @@ describe("races", () => {
     const { inviteCode } = await agency.post("/roster/invites", { commissionPct: 10 });
     await owner.post(`/roster/invites/${inviteCode}/accept`);
     const gig = await market.postGig(organizer);
-    assert.deepEqual(await statusesOf([tryBid(owner, gig, 5000), tryBid({ ...agency, talentId: owner.talentId }, gig, 6000)]), [200, 409]);
+    assert.deepEqual(
+      await statusesOf([
+        tryBid(owner, gig, 5000),
+        tryBid({ ...agency, talentId: owner.talentId }, gig, 6000),
+      ]),
+      [200, 409],
+    );
   });
 
   test("ten bids on one slot accepted at once make one booking", async () => {
@@ -202,7 +278,10 @@ describe("races", () => {
   });
 
   test("accepting against withdrawing or revising has one winner, at the amount shown", async () => {
-    const rivals = [(bid) => act.attempt.post(`/bids/${bid.id}/withdraw`), (bid) => act.attempt.patch(`/bids/${bid.id}`, { amount: 99_000 })];
+    const rivals = [
+      (bid) => act.attempt.post(`/bids/${bid.id}/withdraw`),
+      (bid) => act.attempt.patch(`/bids/${bid.id}`, { amount: 99_000 }),
+    ];
     for (let round = 0; round < 10; round++) {
       const bid = await market.bid(act, await market.postGig(organizer), 70_000);
       const [accepted, rival] = await Promise.all([tryAccept(bid), rivals[round % 2](bid)]);
@@ -217,8 +296,14 @@ describe("races", () => {
       const bid = await market.bid(act, gig);
       await market.goTo(gig.startAt, -HOUR);
       market.clock.set(new Date(gig.startAt) - lead);
-      const [{ status }] = await Promise.all([tryAccept(bid), market.goTo(gig.startAt, -lead).then(() => market.goTo(gig.startAt))]);
-      assert.equal((await act.get(`/bids/${bid.id}`)).status, status === 200 ? "accepted" : "expired");
+      const [{ status }] = await Promise.all([
+        tryAccept(bid),
+        market.goTo(gig.startAt, -lead).then(() => market.goTo(gig.startAt)),
+      ]);
+      assert.equal(
+        (await act.get(`/bids/${bid.id}`)).status,
+        status === 200 ? "accepted" : "expired",
+      );
     }
   });
 });

@@ -15,14 +15,22 @@ const inAnHour = () => new Date(+clock.now() + HOUR);
 
 test("two runners share jobs, run each once, and catch up after downtime", async () => {
   const ran = [];
-  const runners = [1, 2].map(() => createJobRunner(ctx, { count: (_ctx, id) => void ran.push(Number(id)) }));
+  const runners = [1, 2].map(() =>
+    createJobRunner(ctx, { count: (_ctx, id) => void ran.push(Number(id)) }),
+  );
   const ids = Array.from({ length: 40 }, (_, id) => id);
-  await schedule(ctx, ...ids.map((id) => ({ kind: "count", subjectId: String(id), runAt: inAnHour() })));
+  await schedule(
+    ctx,
+    ...ids.map((id) => ({ kind: "count", subjectId: String(id), runAt: inAnHour() })),
+  );
   await runners[0].runDue();
   assert.deepEqual(ran, []);
   clock.advance(30 * DAY);
   await Promise.all(runners.map((runner) => runner.runDue()));
-  assert.deepEqual(ran.sort((a, b) => a - b), ids);
+  assert.deepEqual(
+    ran.sort((a, b) => a - b),
+    ids,
+  );
 });
 
 test("a job that throws is tried again later, and one may name its next run", async () => {
@@ -39,16 +47,24 @@ test("a job that throws is tried again later, and one may name its next run", as
 test("a job scheduled again while it runs is not lost, and one from a failed transaction never runs", async () => {
   const ran = [];
   const again = { kind: "again", subjectId: "a" };
-  const runner = createJobRunner(ctx, { again: async (_ctx, id) => ran.push(id) === 1 && schedule(ctx, again) });
+  const runner = createJobRunner(ctx, {
+    again: async (_ctx, id) => ran.push(id) === 1 && schedule(ctx, again),
+  });
   await schedule(ctx, again);
-  await assert.rejects(transact(ctx, (ctx) => schedule(ctx, { ...again, subjectId: "b" }).then(() => assert.fail("rolled back"))));
+  await assert.rejects(
+    transact(ctx, (ctx) =>
+      schedule(ctx, { ...again, subjectId: "b" }).then(() => assert.fail("rolled back")),
+    ),
+  );
   await runner.runDue();
   assert.deepEqual(ran, ["a", "a"]);
 });
 
 test("a started runner picks up a due job by itself", async (t) => {
   let runner;
-  const ran = new Promise((resolve) => (runner = createJobRunner(ctx, { ping: (_ctx, id) => resolve(id) })));
+  const ran = new Promise(
+    (resolve) => (runner = createJobRunner(ctx, { ping: (_ctx, id) => resolve(id) })),
+  );
   runner.start();
   t.after(runner.stop);
   await schedule(ctx, { kind: "ping", subjectId: "a" });

@@ -16,7 +16,12 @@ const gateway = unreliableGateway();
 const market = await useMarketplace({ gateway, env: { LOG_LEVEL: "silent" } });
 const [staff, agency] = [await market.staff(), await market.representative({ account: null })];
 const organizers = [await market.organizer(), await market.organizer()];
-const acts = [await market.talent(), await market.talent({ account: null }), await market.managedAct(agency, { commissionPct: 12.5 }), await market.managedAct(agency, { commissionPct: 50, account: TEST_NUMBERS.failingAccount })];
+const acts = [
+  await market.talent(),
+  await market.talent({ account: null }),
+  await market.managedAct(agency, { commissionPct: 12.5 }),
+  await market.managedAct(agency, { commissionPct: 50, account: TEST_NUMBERS.failingAccount }),
+];
 const everyone = [...organizers, ...acts, staff];
 const deals = [];
 
@@ -32,13 +37,31 @@ function actionsOn({ id, contractVersion: version, fee }, { below }) {
   return {
     send: (user) => user.attempt.post(`${path}/send`),
     sign: (user) => user.attempt.post(`${path}/sign`, { version, name: "Sam", agreed: true }),
-    edit: (user) => user.attempt.patch(`${path}/contract`, { version, fee: 1 + below(200_000), cancelFeePct: below(101), cancelWindowHours: below(200) }),
-    pay: (user) => user.attempt.post(`${path}/pay`, { cardId: user.cardId ?? id }, { "idempotency-key": String(below(3)) }),
-    cancel: async (user) => user.attempt.post(`${path}/cancel`, { refund: (await user.attempt.get(`${path}/cancellation-quote`)).body.refund }),
+    edit: (user) =>
+      user.attempt.patch(`${path}/contract`, {
+        version,
+        fee: 1 + below(200_000),
+        cancelFeePct: below(101),
+        cancelWindowHours: below(200),
+      }),
+    pay: (user) =>
+      user.attempt.post(
+        `${path}/pay`,
+        { cardId: user.cardId ?? id },
+        { "idempotency-key": String(below(3)) },
+      ),
+    cancel: async (user) =>
+      user.attempt.post(`${path}/cancel`, {
+        refund: (await user.attempt.get(`${path}/cancellation-quote`)).body.refund,
+      }),
     "confirm-performed": (user) => user.attempt.post(`${path}/confirm-performed`),
     dispute: (user) => user.attempt.post(`${path}/dispute`, { reason: "A problem" }),
     hold: (user) => user.attempt.post(`/admin${path}/dispute`, { reason: "A complaint" }),
-    resolve: (user) => user.attempt.post(`/admin${path}/resolve`, { award: [0, fee, below(fee)][below(3)], reason: "Decided" }),
+    resolve: (user) =>
+      user.attempt.post(`/admin${path}/resolve`, {
+        award: [0, fee, below(fee)][below(3)],
+        reason: "Decided",
+      }),
   };
 }
 
@@ -50,7 +73,9 @@ async function actAtRandom(die) {
   const user = pick(isBlind ? everyone : [organizer, organizer, act, staff]);
   const booking = await (isBlind ? staff : user).get(`/bookings/${id}`);
   const actions = actionsOn(booking, die);
-  const offered = booking.actions.filter((name) => name in actions && (!["edit", "cancel", "hold"].includes(name) || below(4) === 0));
+  const offered = booking.actions.filter(
+    (name) => name in actions && (!["edit", "cancel", "hold"].includes(name) || below(4) === 0),
+  );
   const name = pick(isBlind ? Object.keys(actions) : offered);
   if (!name) return;
   const { status, body } = await actions[name](user);
@@ -61,24 +86,38 @@ async function playRound(die) {
   const { below, pick } = die;
   if (deals.length === 0 || below(6) === 0) {
     const deal = { organizer: pick(organizers), act: pick(acts) };
-    const { id } = await market.book({ ...deal, amount: 1 + below(200_000), gigFields: { inDays: 1 + below(3) }, to: pick(["draft", "awaiting_payment", "awaiting_payment"]) });
+    const { id } = await market.book({
+      ...deal,
+      amount: 1 + below(200_000),
+      gigFields: { inDays: 1 + below(3) },
+      to: pick(["draft", "awaiting_payment", "awaiting_payment"]),
+    });
     deals.push({ id, ...deal });
   }
   if (below(12) === 0) {
     const act = pick(acts);
-    await act.put(`/talent/${act.talentId}/payout-account`, { accountNumber: pick([TEST_NUMBERS.account, TEST_NUMBERS.failingAccount]) });
+    await act.put(`/talent/${act.talentId}/payout-account`, {
+      accountNumber: pick([TEST_NUMBERS.account, TEST_NUMBERS.failingAccount]),
+    });
   }
   market.clock.advance(below(8) * HOUR);
-  await Promise.all([...Array.from({ length: AT_ONCE }, () => actAtRandom(die)), below(2) && market.runJobs()]);
+  await Promise.all([
+    ...Array.from({ length: AT_ONCE }, () => actAtRandom(die)),
+    below(2) && market.runJobs(),
+  ]);
 }
 
 /** Mends the gateway and every account, settles disputes, and lets all bookings run their course. */
 async function settleEverything() {
   gateway.fault = () => undefined;
   await agency.put("/me/payout-account", { accountNumber: TEST_NUMBERS.account });
-  for (const { id } of deals) await staff.attempt.post(`/admin/bookings/${id}/resolve`, { award: 1, reason: "Closing" });
+  for (const { id } of deals)
+    await staff.attempt.post(`/admin/bookings/${id}/resolve`, { award: 1, reason: "Closing" });
   for (let pass = 0; pass < 2; pass++) {
-    for (const act of acts) await act.put(`/talent/${act.talentId}/payout-account`, { accountNumber: TEST_NUMBERS.account });
+    for (const act of acts)
+      await act.put(`/talent/${act.talentId}/payout-account`, {
+        accountNumber: TEST_NUMBERS.account,
+      });
     await market.goTo(market.clock.now(), 10 * DAY);
   }
 }
@@ -101,8 +140,15 @@ for (const seed of SEEDS) {
       if (!charge) continue;
       assert.deepEqual(charge, ["charge", money.charge]);
       assert.ok(sent.every(([operation]) => operation !== "charge"));
-      assert.equal(sent.reduce((total, [, amount]) => total + amount, money.platform), money.charge);
+      assert.equal(
+        sent.reduce((total, [, amount]) => total + amount, money.platform),
+        money.charge,
+      );
     }
-    assert.deepEqual([...endings].sort(), ["cancelled, paid", "cancelled, unpaid", "paid_out, paid"]);
+    assert.deepEqual([...endings].sort(), [
+      "cancelled, paid",
+      "cancelled, unpaid",
+      "paid_out, paid",
+    ]);
   });
 }

@@ -220,5 +220,8 @@ it("shows an owner what was done for the act and by whom, even with notification
     "bids.placed",
     "bookings.signed",
   ]);
-  assertHas(items[1], { title: "Northside Agency bid $1,000 for Velvet Hour", actorUserId: agent.id });
+  assertHas(items[1], {
+    title: "Northside Agency bid $1,000 for Velvet Hour",
+    actorUserId: agent.id,
+  });
 });

@@ -10,7 +10,12 @@ import { useMarketplace } from "./support/useMarketplace.js";
 
 const market = await useMarketplace();
 const { db } = market.ctx;
-const [organizer, act, agency, staff] = [await market.organizer(), await market.talent(), await market.representative(), await market.staff()];
+const [organizer, act, agency, staff] = [
+  await market.organizer(),
+  await market.talent(),
+  await market.representative(),
+  await market.staff(),
+];
 
 const book = (more) => market.book({ organizer, act, ...more });
 
@@ -27,9 +32,11 @@ async function perform({ id, performanceAt }) {
 
 const ENDINGS = {
   performed: perform,
-  "cancelled late": (booking) => market.goTo(booking.performanceAt, -DAY).then(() => cancel(organizer, booking)),
+  "cancelled late": (booking) =>
+    market.goTo(booking.performanceAt, -DAY).then(() => cancel(organizer, booking)),
   "cancelled early": (booking) => cancel(organizer, booking),
-  "dropped late by the act": (booking, bookedAct) => market.goTo(booking.performanceAt, -DAY).then(() => cancel(bookedAct, booking)),
+  "dropped late by the act": (booking, bookedAct) =>
+    market.goTo(booking.performanceAt, -DAY).then(() => cancel(bookedAct, booking)),
   async "awarded 70000 by support"({ id }) {
     await staff.post(`/admin/bookings/${id}/dispute`, { reason: "Short set" });
     await staff.post(`/admin/bookings/${id}/resolve`, { award: 70_000, reason: "One set of two" });
@@ -38,17 +45,73 @@ const ENDINGS = {
 
 describe("the ledger after each ending", () => {
   const cases = [
-    [100000, "USD", 20, "performed", "paid_out", { charge: 105000, net: 80000, commission: 20000, platform: 5000 }],
-    [33333, "USD", 12.5, "performed", "paid_out", { charge: 35000, net: 29166, commission: 4167, platform: 1667 }],
-    [10010, "USD", 15, "performed", "paid_out", { charge: 10511, net: 8508, commission: 1502, platform: 501 }],
-    [2750, "USD", 10.2, "performed", "paid_out", { charge: 2888, net: 2469, commission: 281, platform: 138 }],
-    [55555, "JPY", 15, "performed", "paid_out", { charge: 58333, net: 47222, commission: 8333, platform: 2778 }],
+    [
+      100000,
+      "USD",
+      20,
+      "performed",
+      "paid_out",
+      { charge: 105000, net: 80000, commission: 20000, platform: 5000 },
+    ],
+    [
+      33333,
+      "USD",
+      12.5,
+      "performed",
+      "paid_out",
+      { charge: 35000, net: 29166, commission: 4167, platform: 1667 },
+    ],
+    [
+      10010,
+      "USD",
+      15,
+      "performed",
+      "paid_out",
+      { charge: 10511, net: 8508, commission: 1502, platform: 501 },
+    ],
+    [
+      2750,
+      "USD",
+      10.2,
+      "performed",
+      "paid_out",
+      { charge: 2888, net: 2469, commission: 281, platform: 138 },
+    ],
+    [
+      55555,
+      "JPY",
+      15,
+      "performed",
+      "paid_out",
+      { charge: 58333, net: 47222, commission: 8333, platform: 2778 },
+    ],
     [1, "USD", 50, "performed", "paid_out", { charge: 1, commission: 1 }],
-    [100000, "USD", 0, "cancelled late", "cancelled", { charge: 105000, refund: 55000, net: 50000 }],
-    [33333, "USD", 20, "cancelled late", "cancelled", { charge: 35000, refund: 18333, net: 13334, commission: 3333 }],
+    [
+      100000,
+      "USD",
+      0,
+      "cancelled late",
+      "cancelled",
+      { charge: 105000, refund: 55000, net: 50000 },
+    ],
+    [
+      33333,
+      "USD",
+      20,
+      "cancelled late",
+      "cancelled",
+      { charge: 35000, refund: 18333, net: 13334, commission: 3333 },
+    ],
     [100000, "USD", 20, "cancelled early", "cancelled", { charge: 105000, refund: 105000 }],
     [100000, "USD", 20, "dropped late by the act", "cancelled", { charge: 105000, refund: 105000 }],
-    [100000, "USD", 20, "awarded 70000 by support", "paid_out", { charge: 105000, refund: 35000, net: 56000, commission: 14000 }],
+    [
+      100000,
+      "USD",
+      20,
+      "awarded 70000 by support",
+      "paid_out",
+      { charge: 105000, refund: 35000, net: 56000, commission: 14000 },
+    ],
   ];
   for (const [amount, currency, commissionPct, ending, status, shares] of cases) {
     test(`${amount} ${currency} at ${commissionPct}%, ${ending}`, async () => {
@@ -57,15 +120,30 @@ describe("the ledger after each ending", () => {
       await ENDINGS[ending](booking, bookedAct);
       await market.runJobs();
 
-      const entries = await db.select().from(ledgerEntries).where(eq(ledgerEntries.bookingId, booking.id));
-      assert.deepEqual(Object.fromEntries(entries.map((entry) => [entry.share, entry.amount])), shares);
+      const entries = await db
+        .select()
+        .from(ledgerEntries)
+        .where(eq(ledgerEntries.bookingId, booking.id));
+      assert.deepEqual(
+        Object.fromEntries(entries.map((entry) => [entry.share, entry.amount])),
+        shares,
+      );
       const ended = await bookedAct.get(`/bookings/${booking.id}`);
       const { charge, refund = 0, net = 0, commission = 0 } = shares;
       assert.equal(ended.status, status);
-      assertHas(ended.invoice, { status: refund === charge ? "refunded" : "paid", refundedAmount: refund });
+      assertHas(ended.invoice, {
+        status: refund === charge ? "refunded" : "paid",
+        refundedAmount: refund,
+      });
       if (refund === charge) assert.equal(ended.payout, null);
       else assertHas(ended.payout, { status: "paid", gross: net + commission, net, commission });
-      assert.doesNotMatch(JSON.stringify([await organizer.get(`/bookings/${booking.id}`), await organizer.get("/payouts")]), /commission|"net"|"payout"/i);
+      assert.doesNotMatch(
+        JSON.stringify([
+          await organizer.get(`/bookings/${booking.id}`),
+          await organizer.get("/payouts"),
+        ]),
+        /commission|"net"|"payout"/i,
+      );
     });
   }
 });
@@ -74,18 +152,44 @@ describe("paying", () => {
   test("a decline keeps the booking and its invoice for a good card", async () => {
     const { id, invoice } = await book({ to: "awaiting_payment" });
     const declined = await organizer.post("/me/cards", { number: TEST_NUMBERS.declinedCard });
-    await assertRefused(organizer.attempt.post(`/bookings/${id}/pay`, { cardId: declined.id }), 402, "card_declined");
-    assertHas(await organizer.get(`/bookings/${id}`), { status: "awaiting_payment", invoice, actions: ["edit", "pay", "cancel"] });
+    await assertRefused(
+      organizer.attempt.post(`/bookings/${id}/pay`, { cardId: declined.id }),
+      402,
+      "card_declined",
+    );
+    assertHas(await organizer.get(`/bookings/${id}`), {
+      status: "awaiting_payment",
+      invoice,
+      actions: ["edit", "pay", "cancel"],
+    });
     const paid = await organizer.post(`/bookings/${id}/pay`, { cardId: organizer.cardId });
     assertHas(paid.invoice, { number: invoice.number, status: "paid", cardLast4: "4242" });
   });
 
   test("only test numbers are taken, and only the payer's own card and the invoice shown", async () => {
-    assert.match((await assertRefused(organizer.attempt.post("/me/cards", { number: "5555 5555 5555 4444" }), 400)).fields.number, /Test payments/);
-    await assertRefused(act.attempt.put(`/talent/${act.talentId}/payout-account`, { accountNumber: "12345678" }), 400);
+    assert.match(
+      (
+        await assertRefused(
+          organizer.attempt.post("/me/cards", { number: "5555 5555 5555 4444" }),
+          400,
+        )
+      ).fields.number,
+      /Test payments/,
+    );
+    await assertRefused(
+      act.attempt.put(`/talent/${act.talentId}/payout-account`, { accountNumber: "12345678" }),
+      400,
+    );
     const { id } = await book({ to: "awaiting_payment" });
-    await assertRefused(organizer.attempt.post(`/bookings/${id}/pay`, { cardId: (await market.organizer()).cardId }), 404);
-    await assertRefused(organizer.attempt.post(`/bookings/${id}/pay`, { cardId: organizer.cardId, invoiceId: id }), 409, "invoice_changed");
+    await assertRefused(
+      organizer.attempt.post(`/bookings/${id}/pay`, { cardId: (await market.organizer()).cardId }),
+      404,
+    );
+    await assertRefused(
+      organizer.attempt.post(`/bookings/${id}/pay`, { cardId: organizer.cardId, invoiceId: id }),
+      409,
+      "invoice_changed",
+    );
   });
 });
 
@@ -95,9 +199,22 @@ describe("cancelling", () => {
     const { refund } = await organizer.get(`/bookings/${id}/cancellation-quote`);
     market.clock.set(+new Date(freeCancellationUntil) + 1);
     await assertRefused(organizer.attempt.post(`/bookings/${id}/cancel`, {}), 400);
-    assert.match((await assertRefused(organizer.attempt.post(`/bookings/${id}/cancel`, { refund }), 409, "quote_changed")).message, /\$550/);
+    assert.match(
+      (
+        await assertRefused(
+          organizer.attempt.post(`/bookings/${id}/cancel`, { refund }),
+          409,
+          "quote_changed",
+        )
+      ).message,
+      /\$550/,
+    );
     market.clock.set(performanceAt);
-    await assertRefused(act.attempt.post(`/bookings/${id}/cancel`, { refund }), 409, "too_late_to_cancel");
+    await assertRefused(
+      act.attempt.post(`/bookings/${id}/cancel`, { refund }),
+      409,
+      "too_late_to_cancel",
+    );
   });
 
   test("track records count performances and paid cancellations only", async () => {
@@ -107,21 +224,36 @@ describe("cancelling", () => {
     const { id, completesAt } = await book({ act: fresh, organizer: host });
     await market.goTo(completesAt);
     const { talent, organizer: shown } = await host.get(`/bookings/${id}`);
-    assert.deepEqual([talent.performedCount, talent.cancelledCount, shown.paidCount, shown.cancelledCount], [1, 1, 1, 0]);
+    assert.deepEqual(
+      [talent.performedCount, talent.cancelledCount, shown.paidCount, shown.cancelledCount],
+      [1, 1, 1, 0],
+    );
   });
 });
 
 describe("completing and disputing", () => {
   test("nothing is confirmed or reported before the start; 48 hours after it the booking completes", async () => {
     const { id, performanceAt } = await book();
-    await assertRefused(organizer.attempt.post(`/bookings/${id}/confirm-performed`), 409, "event_not_started");
-    await assertRefused(act.attempt.post(`/bookings/${id}/dispute`, { reason: "Early" }), 409, "event_not_started");
+    await assertRefused(
+      organizer.attempt.post(`/bookings/${id}/confirm-performed`),
+      409,
+      "event_not_started",
+    );
+    await assertRefused(
+      act.attempt.post(`/bookings/${id}/dispute`, { reason: "Early" }),
+      409,
+      "event_not_started",
+    );
     await market.goTo(performanceAt, 47.9 * HOUR);
     await assertRefused(act.attempt.post(`/bookings/${id}/confirm-performed`), 403);
     assert.equal((await act.get(`/bookings/${id}`)).status, "confirmed");
 
     market.clock.advance(0.1 * HOUR);
-    await assertRefused(organizer.attempt.post(`/bookings/${id}/dispute`, { reason: "Late" }), 409, "already_completed");
+    await assertRefused(
+      organizer.attempt.post(`/bookings/${id}/dispute`, { reason: "Late" }),
+      409,
+      "already_completed",
+    );
     await market.runJobs();
     assert.equal((await act.get(`/bookings/${id}`)).status, "paid_out");
   });
@@ -131,11 +263,25 @@ describe("completing and disputing", () => {
     await market.goTo(performanceAt);
     await organizer.post(`/bookings/${id}/dispute`, { reason: "Nobody came" });
     await market.goTo(performanceAt, 30 * DAY);
-    assertHas(await act.get(`/bookings/${id}`), { status: "disputed", turn: "support", payout: null, actions: [] });
-    await assertRefused(staff.attempt.post(`/admin/bookings/${id}/resolve`, { award: 100_001, reason: "Too much" }), 400);
-    const resolved = await staff.post(`/admin/bookings/${id}/resolve`, { award: 0, reason: "No show" });
+    assertHas(await act.get(`/bookings/${id}`), {
+      status: "disputed",
+      turn: "support",
+      payout: null,
+      actions: [],
+    });
+    await assertRefused(
+      staff.attempt.post(`/admin/bookings/${id}/resolve`, { award: 100_001, reason: "Too much" }),
+      400,
+    );
+    const resolved = await staff.post(`/admin/bookings/${id}/resolve`, {
+      award: 0,
+      reason: "No show",
+    });
     assert.deepEqual([resolved.status, resolved.invoice.status], ["cancelled", "refunded"]);
-    await assertRefused(staff.attempt.post(`/admin/bookings/${id}/resolve`, { award: 1, reason: "Again" }), 409);
+    await assertRefused(
+      staff.attempt.post(`/admin/bookings/${id}/resolve`, { award: 1, reason: "Again" }),
+      409,
+    );
   });
 
   test("a dispute that races the payout is held or refused, never both", async () => {
@@ -148,7 +294,10 @@ describe("completing and disputing", () => {
       ]);
       assert.deepEqual([held.status, confirmed.status].sort(), [200, 409]);
       await market.runJobs();
-      assert.equal((await act.get(`/bookings/${id}`)).status, held.status === 200 ? "disputed" : "paid_out");
+      assert.equal(
+        (await act.get(`/bookings/${id}`)).status,
+        held.status === 200 ? "disputed" : "paid_out",
+      );
     }
   });
 });
@@ -158,16 +307,23 @@ describe("payout accounts", () => {
     const managed = await market.managedAct(agency, { account: null });
     const booking = await book({ act: managed });
     const stateAfter = async (accountNumber) => {
-      if (accountNumber) await agency.put(`/talent/${managed.talentId}/payout-account`, { accountNumber });
+      if (accountNumber)
+        await agency.put(`/talent/${managed.talentId}/payout-account`, { accountNumber });
       await market.runJobs();
       const { status, payout } = await agency.get(`/bookings/${booking.id}`);
       return [status, payout.status, payout.commissionStatus];
     };
     await perform(booking);
     assert.deepEqual(await stateAfter(), ["performed", "pending", "paid"]);
-    assert.deepEqual(await stateAfter(TEST_NUMBERS.failingAccount), ["performed", "failed", "paid"]);
+    assert.deepEqual(await stateAfter(TEST_NUMBERS.failingAccount), [
+      "performed",
+      "failed",
+      "paid",
+    ]);
     assert.deepEqual(await stateAfter(TEST_NUMBERS.account), ["paid_out", "paid", "paid"]);
-    const prompts = (await agency.get("/notifications")).items.filter(({ subject }) => subject.id === booking.id).map(({ kind }) => kind);
+    const prompts = (await agency.get("/notifications")).items
+      .filter(({ subject }) => subject.id === booking.id)
+      .map(({ kind }) => kind);
     assert.ok(prompts.includes("payments.account_needed") && prompts.includes("payments.failed"));
   });
 
@@ -182,8 +338,14 @@ describe("payout accounts", () => {
     await perform(booking);
     assert.equal((await owner.get(`/bookings/${booking.id}`)).payout.status, "pending");
 
-    await assertRefused(agency.attempt.post(`${path}/answer`, { accountId: proposed.id, approve: true }), 403);
-    await assertRefused(owner.attempt.post(`${path}/answer`, { accountId: replaced.id, approve: true }), 409);
+    await assertRefused(
+      agency.attempt.post(`${path}/answer`, { accountId: proposed.id, approve: true }),
+      403,
+    );
+    await assertRefused(
+      owner.attempt.post(`${path}/answer`, { accountId: replaced.id, approve: true }),
+      409,
+    );
     await owner.post(`${path}/answer`, { accountId: proposed.id, approve: true });
     await market.runJobs();
     assertHas((await owner.get(`/bookings/${booking.id}`)).payout, { status: "paid", net: 90_000 });
@@ -195,15 +357,34 @@ describe("the audit", () => {
     const { id } = await book();
     const causedBy = (pattern) => (error) => pattern.test((error.cause ?? error).message);
     await assert.rejects(db.delete(ledgerEntries), causedBy(/append-only/));
-    const overdraft = { bookingId: id, share: "net", fromAccount: "escrow", toAccount: "talent", amount: 105_001, currency: "USD", at: new Date() };
+    const overdraft = {
+      bookingId: id,
+      share: "net",
+      fromAccount: "escrow",
+      toAccount: "talent",
+      amount: 105_001,
+      currency: "USD",
+      at: new Date(),
+    };
     await assert.rejects(db.insert(ledgerEntries).values(overdraft), causedBy(/negative/));
   });
 
   test("it is clean after all of the above, and names a booking whose money is off", async () => {
     const [short, stray] = [await book(), await book()];
     assert.deepEqual(await auditLedger(market.ctx), []);
-    await db.update(testGatewayOperations).set({ amount: 1 }).where(sql`key like ${`${short.id}%`}`);
-    await db.insert(ledgerEntries).values({ bookingId: stray.id, share: "net", fromAccount: "escrow", toAccount: "talent", amount: 5, currency: "USD", at: new Date() });
+    await db
+      .update(testGatewayOperations)
+      .set({ amount: 1 })
+      .where(sql`key like ${`${short.id}%`}`);
+    await db.insert(ledgerEntries).values({
+      bookingId: stray.id,
+      share: "net",
+      fromAccount: "escrow",
+      toAccount: "talent",
+      amount: 5,
+      currency: "USD",
+      at: new Date(),
+    });
     const [first, second, ...others] = await auditLedger(market.ctx);
     assert.match(first, new RegExp(`${short.id}: gateway`));
     assert.match(second, new RegExp(`${stray.id}: ledger`));

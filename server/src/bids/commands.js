@@ -1,8 +1,8 @@
 import { scoreMatch } from "@talent-booking/domain/matching";
-import { bidAmountFor } from "@talent-booking/domain/schemas/bids";
+import { formatMoney } from "@talent-booking/domain/money";
+import { highestBid } from "@talent-booking/domain/schemas/bids";
 import { bidAt, bidTable } from "@talent-booking/domain/states/bid";
 import { and, eq } from "drizzle-orm";
-import * as z from "zod";
 import { createBooking } from "../bookings/creation.js";
 import { requireNoSlot } from "../gigs/slots.js";
 import { gigNotice, lockGig } from "../gigs/state.js";
@@ -10,7 +10,8 @@ import { gigs } from "../gigs/tables.js";
 import { notify } from "../notifications/notify.js";
 import { newId } from "../platform/columns.js";
 import { transact } from "../platform/context.js";
-import { conflict, found, parseInput } from "../platform/errors.js";
+import { conflict, found, invalidField } from "../platform/errors.js";
+import { firstRow, updateById } from "../platform/statements.js";
 import { requireTransition } from "../platform/transitions.js";
 import { requireAct, sideOf } from "../talent/authority.js";
 import { talents } from "../talent/tables.js";
@@ -19,9 +20,31 @@ import { bids } from "./tables.js";
 
 const BID = { table: bidTable, noun: "bid" };
 
+const insertBid = firstRow(({ db }, bid) =>
+  db.insert(bids).values(bid).onConflictDoNothing().returning({ id: bids.id }),
+);
+
+const updateBid = updateById(bids);
+
+const findVisible = firstRow(({ db, user }, { id }) =>
+  db
+    .select({ gigId: bids.gigId, stageName: talents.stageName })
+    .from(bids)
+    .innerJoin(gigs, eq(gigs.id, bids.gigId))
+    .innerJoin(talents, eq(talents.id, bids.talentId))
+    .where(and(eq(bids.id, id), visibleBids(user))),
+);
+
+const lockRow = firstRow(({ db }, { id }) =>
+  db.select().from(bids).where(eq(bids.id, id)).for("no key update"),
+);
+
 /** The columns set whenever the talent side commits to an amount. */
 function commitment(ctx, act, gig, amount) {
-  parseInput(z.object({ amount: bidAmountFor(gig, ctx.language) }), { amount });
+  if (amount > highestBid(gig))
+    throw invalidField("amount", "bidTooHigh", {
+      max: formatMoney(highestBid(gig), gig.currency, ctx.language),
+    });
   const { score, distanceKm } = scoreMatch(act, gig);
   return {
     amount,
@@ -48,22 +71,18 @@ function tellBothSides(ctx, kind, { gig, talentId, stageName, amount, note }) {
 export function placeBid(ctx, gigId, { talentId, amount, message }) {
   return transact(ctx, async (ctx) => {
     // Shared, so that bids do not wait for each other, only for a change to the gig.
-    const gig = await lockGig(ctx, gigId, { strength: "share" });
+    const gig = await lockGig(ctx, gigId, { shared: true });
     const act = await requireAct(ctx, talentId, { lock: true });
     if (gig.status !== "open") throw conflict("bidding_closed");
     await requireNoSlot(ctx, gig, act.id);
-    const [bid] = await ctx.db
-      .insert(bids)
-      .values({
-        gigId,
-        talentId: act.id,
-        message,
-        currency: gig.currency,
-        ...commitment(ctx, act, gig, amount),
-        createdAt: ctx.clock.now(),
-      })
-      .onConflictDoNothing()
-      .returning({ id: bids.id });
+    const bid = await insertBid(ctx, {
+      gigId,
+      talentId: act.id,
+      message,
+      currency: gig.currency,
+      ...commitment(ctx, act, gig, amount),
+      createdAt: ctx.clock.now(),
+    });
     if (!bid) throw conflict("already_bid");
     await tellBothSides(ctx, "bids.placed", {
       gig,
@@ -77,21 +96,12 @@ export function placeBid(ctx, gigId, { talentId, amount, message }) {
 
 /** Locks the bid's gig, reads the bid again, and checks `action` against the state table. */
 async function lockBidFor(ctx, id, action) {
-  const [seen] = await ctx.db
-    .select({ gigId: bids.gigId, stageName: talents.stageName })
-    .from(bids)
-    .innerJoin(gigs, eq(gigs.id, bids.gigId))
-    .innerJoin(talents, eq(talents.id, bids.talentId))
-    .where(and(eq(bids.id, id), visibleBids(ctx.user)));
+  const seen = await findVisible(ctx, { id });
   const gig = await lockGig(ctx, found(seen).gigId);
-  const [row] = await ctx.db.select().from(bids).where(eq(bids.id, id)).for("no key update");
+  const row = await lockRow(ctx, { id });
   const bid = bidAt({ ...row, ...seen }, gig, ctx.clock.now());
   const status = requireTransition(ctx, BID, action, bid, sideOf(ctx.user));
-  const save = (changes) =>
-    ctx.db
-      .update(bids)
-      .set({ ...changes, status })
-      .where(eq(bids.id, id));
+  const save = (changes) => updateBid(ctx, { id, ...changes, status });
   return { bid, save };
 }
 

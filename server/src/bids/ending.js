@@ -1,8 +1,9 @@
 import { bidTable } from "@talent-booking/domain/states/bid";
 import { decide } from "@talent-booking/domain/states/machine";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { gigNotice } from "../gigs/state.js";
 import { notify } from "../notifications/notify.js";
+import { statement } from "../platform/statements.js";
 import { bids } from "./tables.js";
 
 const ACTION_BY_REASON = {
@@ -20,13 +21,17 @@ export function endBidsWhere(ctx, where, endReason) {
   return ctx.db
     .update(bids)
     .set({ status: to, endReason })
-    .where(and(where, eq(bids.status, "pending")))
+    .where(and(where, sql`${bids.status} = 'pending'`))
     .returning();
 }
 
+const endGigBids = statement((ctx, { gigId }, { endReason }) =>
+  endBidsWhere(ctx, eq(bids.gigId, gigId), endReason),
+);
+
 /** Ends all of a gig's pending bids, and tells each bidder why. */
 export async function endPendingBids(ctx, gig, endReason) {
-  const ended = await endBidsWhere(ctx, eq(bids.gigId, gig.id), endReason);
+  const ended = await endGigBids(ctx, { gigId: gig.id }, { endReason });
   await notify(
     ctx,
     ...ended.map(({ talentId }) => gigNotice(gig, `bids.${endReason}`, { talentId })),

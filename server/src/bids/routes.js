@@ -21,7 +21,8 @@ import {
   shortlistBid,
   withdrawBid,
 } from "./commands.js";
-import { getBid, listGigBids, listMyBids } from "./queries.js";
+import { listGigBids } from "./onGig.js";
+import { getBid, listMyBids } from "./queries.js";
 import { bidShape } from "./shapes.js";
 
 const bidsQuery = pageQuery.extend({

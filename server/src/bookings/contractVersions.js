@@ -3,19 +3,28 @@ import { splitDeposit } from "@talent-booking/domain/settlement";
 import { and, eq } from "drizzle-orm";
 import { users } from "../accounts/tables.js";
 import { publicNameOf } from "../accounts/users.js";
+import { firstRow, insertInto } from "../platform/statements.js";
 import { hashOfText, wordContract } from "./contractText.js";
 import { contracts } from "./tables.js";
 
-export async function findContract(ctx, bookingId, version) {
-  const [contract] = await ctx.db
+const insertContract = insertInto(contracts);
+
+const findOrganizer = firstRow(({ db }, { id }) =>
+  db
+    .select({ name: publicNameOf(users), language: users.language })
+    .from(users)
+    .where(eq(users.id, id)),
+);
+
+export const findContract = firstRow(({ db }, { bookingId, version }) =>
+  db
     .select()
     .from(contracts)
-    .where(and(eq(contracts.bookingId, bookingId), eq(contracts.version, version)));
-  return contract;
-}
+    .where(and(eq(contracts.bookingId, bookingId), eq(contracts.version, version))),
+);
 
 export const currentContract = (ctx, booking) =>
-  findContract(ctx, booking.id, booking.contractVersion);
+  findContract(ctx, { bookingId: booking.id, version: booking.contractVersion });
 
 export const termsOf = ({
   fee,
@@ -37,17 +46,14 @@ export const termsOf = ({
 
 /** Stores `terms` and their wording as the booking's current version. Earlier versions stay. */
 export async function writeContract(ctx, booking, { depositPct, cancelFeePct, ...terms }) {
-  const [organizer] = await ctx.db
-    .select({ name: publicNameOf(users), language: users.language })
-    .from(users)
-    .where(eq(users.id, booking.organizerId));
+  const organizer = await findOrganizer(ctx, { id: booking.organizerId });
   const contract = {
     ...terms,
     depositBp: toBasisPoints(depositPct),
     cancelFeeBp: toBasisPoints(cancelFeePct),
   };
   const sections = wordContract(booking, contract, organizer);
-  await ctx.db.insert(contracts).values({
+  await insertContract(ctx, {
     ...contract,
     bookingId: booking.id,
     version: booking.contractVersion,

@@ -7,26 +7,34 @@ import { users } from "../accounts/tables.js";
 import { publicNameOf } from "../accounts/users.js";
 import { findInvoice, findPayout } from "../payments/queries.js";
 import { found } from "../platform/errors.js";
+import { statement, firstRow } from "../platform/statements.js";
 import { sideOf } from "../talent/authority.js";
 import { findContract, presentContract, termsOf } from "./contractVersions.js";
 import { presentBookingRow, selectBookings } from "./lists.js";
-import { visibleBookings } from "./state.js";
+import { requireVisibleBooking, visibleBookings } from "./state.js";
 import { bookingEvents, bookings, contracts, signatures } from "./tables.js";
 
-const signaturesOf = (ctx, bookingId) =>
-  ctx.db
-    .select()
-    .from(signatures)
-    .where(eq(signatures.bookingId, bookingId))
-    .orderBy(signatures.signedAt);
+const findWithContract = firstRow((ctx, { id }) =>
+  selectBookings(ctx, { contract: getTableColumns(contracts) })
+    .innerJoin(
+      contracts,
+      and(eq(contracts.bookingId, bookings.id), eq(contracts.version, bookings.contractVersion)),
+    )
+    .where(and(eq(bookings.id, id), visibleBookings(ctx.user))),
+);
 
-const timelineOf = (ctx, bookingId) =>
-  ctx.db
+const signaturesOf = statement(({ db }, { id }) =>
+  db.select().from(signatures).where(eq(signatures.bookingId, id)).orderBy(signatures.signedAt),
+);
+
+const timelineOf = statement(({ db }, { id }) =>
+  db
     .select({ ...getTableColumns(bookingEvents), actorName: publicNameOf(users) })
     .from(bookingEvents)
     .leftJoin(users, eq(users.id, bookingEvents.actorUserId))
-    .where(eq(bookingEvents.bookingId, bookingId))
-    .orderBy(bookingEvents.id);
+    .where(eq(bookingEvents.bookingId, id))
+    .orderBy(bookingEvents.id),
+);
 
 /** What differs from the last version that this side signed, if it has to sign again. */
 async function changesSinceSigned(ctx, contract, allSignatures) {
@@ -35,7 +43,7 @@ async function changesSinceSigned(ctx, contract, allSignatures) {
     .map(({ version }) => version);
   const version = Math.max(0, ...signed);
   if (version === 0 || version === contract.version) return null;
-  const earlier = await findContract(ctx, contract.bookingId, version);
+  const earlier = await findContract(ctx, { bookingId: contract.bookingId, version });
   return { version, changes: changedTerms(termsOf(earlier), termsOf(contract)) };
 }
 
@@ -52,19 +60,14 @@ function moneyOf(booking, isOrganizer) {
 }
 
 export async function getBooking(ctx, id) {
-  const [row] = await selectBookings(ctx, { contract: getTableColumns(contracts) })
-    .innerJoin(
-      contracts,
-      and(eq(contracts.bookingId, bookings.id), eq(contracts.version, bookings.contractVersion)),
-    )
-    .where(and(eq(bookings.id, id), visibleBookings(ctx.user)));
+  const row = await findWithContract(ctx, { id });
   const { contract, performanceAt, endAt, invoiceId, award } = found(row);
   const isOrganizer = ctx.user.role === "organizer";
   const [allSignatures, timeline, invoice, payout] = await Promise.all([
-    signaturesOf(ctx, id),
-    timelineOf(ctx, id),
+    signaturesOf(ctx, { id }),
+    timelineOf(ctx, { id }),
     invoiceId && findInvoice(ctx, invoiceId),
-    !isOrganizer && award ? findPayout(ctx, id) : null,
+    !isOrganizer && award ? findPayout(ctx, { bookingId: id }) : null,
   ]);
   return {
     ...presentBookingRow(ctx, row),
@@ -80,9 +83,7 @@ export async function getBooking(ctx, id) {
 }
 
 export async function getContractVersion(ctx, bookingId, version) {
-  found(await ctx.db.$count(bookings, and(eq(bookings.id, bookingId), visibleBookings(ctx.user))));
-  return presentContract(
-    found(await findContract(ctx, bookingId, version)),
-    await signaturesOf(ctx, bookingId),
-  );
+  await requireVisibleBooking(ctx, bookingId);
+  const contract = found(await findContract(ctx, { bookingId, version }));
+  return presentContract(contract, await signaturesOf(ctx, { id: bookingId }));
 }

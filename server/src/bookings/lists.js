@@ -1,13 +1,15 @@
 import { id } from "@talent-booking/domain/schemas/fields";
 import { bookingTable, bookingTurn, UNPAID_STATUSES } from "@talent-booking/domain/states/booking";
 import { allowedActions } from "@talent-booking/domain/states/machine";
-import { and, asc, desc, eq, getTableColumns, gt, gte, inArray, lte, or, sql } from "drizzle-orm";
+import { MAX_EVENT_DAYS } from "@talent-booking/domain/time";
+import { and, asc, desc, eq, getTableColumns, gt, gte, lte, or, sql } from "drizzle-orm";
 import * as z from "zod";
 import { organizerSummary } from "../accounts/organizers.js";
 import { users } from "../accounts/tables.js";
 import { overlapsBooking, overlapWarnings } from "../availability/labels.js";
 import { isOneOf } from "../platform/columns.js";
 import { pageOf, readCursor } from "../platform/paging.js";
+import { statement } from "../platform/statements.js";
 import { containsText } from "../platform/textSearch.js";
 import { sideOf } from "../talent/authority.js";
 import { actSummary } from "../talent/queries.js";
@@ -41,10 +43,16 @@ export function presentBookingRow(ctx, booking) {
 
 /** The condition for each group of the Bookings list. Every booking is in exactly one. */
 export function bookingGroups(now) {
-  const hasStatus = (...statuses) => inArray(bookings.status, statuses);
+  const hasStatus = (...statuses) => isOneOf(bookings.status, statuses);
   const hasEnded = lte(bookings.endAt, now);
+  // True of anything that has not ended; it lets an index on the start skip the history.
+  const startedLately = sql`${bookings.performanceAt} > ${now}::timestamptz - interval '${sql.raw(String(MAX_EVENT_DAYS))} days'`;
   return {
-    upcoming: and(hasStatus("confirmed", "performed", "paid_out"), gt(bookings.endAt, now)),
+    upcoming: and(
+      hasStatus("confirmed", "performed", "paid_out"),
+      gt(bookings.endAt, now),
+      startedLately,
+    ),
     awaiting: or(hasStatus(...UNPAID_STATUSES, "disputed"), and(hasStatus("confirmed"), hasEnded)),
     past: or(hasStatus("cancelled"), and(hasStatus("performed", "paid_out"), hasEnded)),
   };
@@ -53,29 +61,40 @@ export function bookingGroups(now) {
 const positionSchema = z.tuple([z.iso.datetime().regex(/^2/), id]);
 
 /** Soonest first; the past runs backwards from the latest. */
-export async function listBookings(ctx, { group, talentId, status, q, from, to, cursor, limit }) {
-  const [direction, onward] = group === "past" ? [desc, sql`<`] : [asc, sql`>`];
-  const last = readCursor(cursor, positionSchema);
-  const conditions = [
-    visibleBookings(ctx.user),
-    bookingGroups(ctx.clock.now())[group],
-    talentId && eq(bookings.talentId, talentId),
-    status && eq(bookings.status, status),
-    from && gte(bookings.lastDay, from),
-    to && lte(bookings.firstDay, to),
-    containsText(q, [
-      bookings.title,
-      bookings.venueName,
-      bookings.city,
-      talents.stageName,
-      organizerSummary.name,
-    ]),
-    last && sql`(${bookings.performanceAt}, ${bookings.id}) ${onward} (${last[0]}, ${last[1]})`,
-  ];
-  const rows = await selectBookings(ctx)
-    .where(and(...conditions))
-    .orderBy(direction(bookings.performanceAt), direction(bookings.id))
-    .limit(limit + 1);
+const bookingRows = statement(
+  (ctx, { talentId, status, q, from, to, lastStart, lastId, rows }, { group }) => {
+    const [direction, onward] = group === "past" ? [desc, sql`<`] : [asc, sql`>`];
+    const conditions = [
+      visibleBookings(ctx.user),
+      bookingGroups(ctx.clock.now())[group],
+      talentId && eq(bookings.talentId, talentId),
+      status && eq(bookings.status, status),
+      from && gte(bookings.lastDay, from),
+      to && lte(bookings.firstDay, to),
+      containsText(q, [
+        bookings.title,
+        bookings.venueName,
+        bookings.city,
+        talents.stageName,
+        organizerSummary.name,
+      ]),
+      lastId &&
+        sql`(${bookings.performanceAt}, ${bookings.id}) ${onward} (${lastStart}, ${lastId})`,
+    ];
+    return selectBookings(ctx)
+      .where(and(...conditions))
+      .orderBy(direction(bookings.performanceAt), direction(bookings.id))
+      .limit(rows);
+  },
+);
+
+export async function listBookings(ctx, { group, q, cursor, limit, ...filters }) {
+  const [lastStart, lastId] = readCursor(cursor, positionSchema) ?? [];
+  const rows = await bookingRows(
+    ctx,
+    { ...filters, q: q || undefined, lastStart, lastId, rows: limit + 1 },
+    { group },
+  );
   return pageOf(
     rows,
     limit,

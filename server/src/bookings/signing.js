@@ -3,10 +3,13 @@ import { publicName } from "../accounts/users.js";
 import { issueInvoice, voidOpenInvoice } from "../payments/invoices.js";
 import { transact } from "../platform/context.js";
 import { conflict, invalidField } from "../platform/errors.js";
+import { insertInto } from "../platform/statements.js";
 import { sideOf } from "../talent/authority.js";
 import { currentContract, termsOf, writeContract } from "./contractVersions.js";
 import { lockBooking, moveBooking, requireBookingAction, tellParties } from "./state.js";
 import { signatures } from "./tables.js";
+
+const insertSignature = insertInto(signatures);
 
 /** Locks the booking for an action on the contract version that the user saw. */
 async function lockVersion(ctx, id, action, version) {
@@ -46,7 +49,7 @@ export function signContract(ctx, id, { version, name }) {
   return transact(ctx, async (ctx) => {
     const { booking, contract } = await lockVersion(ctx, id, "sign", version);
     const side = sideOf(ctx.user);
-    await ctx.db.insert(signatures).values({
+    await insertSignature(ctx, {
       bookingId: id,
       version,
       side,

@@ -4,6 +4,7 @@ import { and, eq, getTableColumns } from "drizzle-orm";
 import { lockGig } from "../gigs/state.js";
 import { notify } from "../notifications/notify.js";
 import { found } from "../platform/errors.js";
+import { firstRow, statement, insertInto } from "../platform/statements.js";
 import { requireTransition } from "../platform/transitions.js";
 import { isPartyTo, sideOf } from "../talent/authority.js";
 import { talents } from "../talent/tables.js";
@@ -15,23 +16,36 @@ const BOOKING = { table: bookingTable, noun: "booking" };
 export const visibleBookings = (user) =>
   !user || user.role === "support" ? undefined : isPartyTo(user, bookings);
 
-export async function lockBooking(ctx, id) {
-  const [booking] = await ctx.db
+const lockRow = firstRow(({ db, user }, { id }) =>
+  db
     .select({ ...getTableColumns(bookings), stageName: talents.stageName })
     .from(bookings)
     .innerJoin(talents, eq(talents.id, bookings.talentId))
-    .where(and(eq(bookings.id, id), visibleBookings(ctx.user)))
-    .for("no key update", { of: bookings });
-  return found(booking);
-}
+    .where(and(eq(bookings.id, id), visibleBookings(user)))
+    .for("no key update", { of: bookings }),
+);
+
+const findVisible = firstRow(({ db, user }, { id }) =>
+  db
+    .select({ gigId: bookings.gigId })
+    .from(bookings)
+    .where(and(eq(bookings.id, id), visibleBookings(user))),
+);
+
+const updateRow = statement(({ db }, { id, ...changes }) =>
+  db.update(bookings).set(changes).where(eq(bookings.id, id)),
+);
+
+const insertEvent = insertInto(bookingEvents);
+
+export const requireVisibleBooking = async (ctx, id) => found(await findVisible(ctx, { id }));
+
+export const lockBooking = async (ctx, id) => found(await lockRow(ctx, { id }));
 
 /** For commands that may free the booking's slot: its gig has to be locked first. */
 export async function lockBookingWithGig(ctx, id) {
-  const [seen] = await ctx.db
-    .select({ gigId: bookings.gigId })
-    .from(bookings)
-    .where(and(eq(bookings.id, id), visibleBookings(ctx.user)));
-  const gig = found(seen).gigId && (await lockGig(ctx, seen.gigId));
+  const { gigId } = await requireVisibleBooking(ctx, id);
+  const gig = gigId && (await lockGig(ctx, gigId));
   return { ...(await lockBooking(ctx, id)), gig };
 }
 
@@ -42,12 +56,12 @@ export const systemMay = (ctx, booking, action) =>
   allowedActions(bookingTable, booking, "system", ctx.clock.now()).includes(action);
 
 export async function updateBooking(ctx, booking, changes) {
-  await ctx.db.update(bookings).set(changes).where(eq(bookings.id, booking.id));
+  await updateRow(ctx, { id: booking.id, ...changes });
   return { ...booking, ...changes };
 }
 
 export async function recordEvent(ctx, booking, { action, side = sideOf(ctx.user), details = {} }) {
-  await ctx.db.insert(bookingEvents).values({
+  await insertEvent(ctx, {
     bookingId: booking.id,
     action,
     status: booking.status,

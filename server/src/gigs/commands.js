@@ -1,6 +1,6 @@
 import { voidsBids } from "@talent-booking/domain/bidPremises";
 import { gigSchema } from "@talent-booking/domain/schemas/gigs";
-import { and, eq, inArray, ne, notInArray } from "drizzle-orm";
+import { and, eq, inArray, notInArray } from "drizzle-orm";
 import { endPendingBids } from "../bids/ending.js";
 import { bids } from "../bids/tables.js";
 import { bookings } from "../bookings/tables.js";
@@ -10,10 +10,13 @@ import { endGigOffers } from "../offers/ending.js";
 import { transact } from "../platform/context.js";
 import { conflict, invalidField, parseInput } from "../platform/errors.js";
 import { schedule } from "../platform/jobs.js";
-import { followSlots } from "./slots.js";
+import { insertInto } from "../platform/statements.js";
+import { followSlots, holdsSlot } from "./slots.js";
 import { gigNotice, lockOwnGig, moveGig, requireGigAction } from "./state.js";
 import { gigs } from "./tables.js";
 import { gigTimer } from "./timers.js";
+
+const insertGig = insertInto(gigs);
 
 const columnsOf = (input) => ({
   ...input,
@@ -42,10 +45,11 @@ export function postGig(ctx, input) {
   const columns = columnsOf(input);
   requireFuture(ctx, columns, "startAt", "bidDeadline");
   return transact(ctx, async (ctx) => {
-    const [gig] = await ctx.db
-      .insert(gigs)
-      .values({ ...columns, organizerId: ctx.user.id, createdAt: ctx.clock.now() })
-      .returning();
+    const gig = await insertGig(ctx, {
+      ...columns,
+      organizerId: ctx.user.id,
+      createdAt: ctx.clock.now(),
+    });
     await publish(ctx, gig);
     return gig.id;
   });
@@ -105,7 +109,7 @@ async function inviteEarlierBidders(ctx, gig) {
   const booked = ctx.db
     .select({ id: bookings.talentId })
     .from(bookings)
-    .where(and(eq(bookings.gigId, gig.id), ne(bookings.status, "cancelled")));
+    .where(and(eq(bookings.gigId, gig.id), holdsSlot));
   const stillBidding = ctx.db
     .select({ id: bids.talentId })
     .from(bids)

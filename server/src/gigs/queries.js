@@ -12,10 +12,12 @@ import { bids } from "../bids/tables.js";
 import { bookings } from "../bookings/tables.js";
 import { storedColumns } from "../platform/columns.js";
 import { found } from "../platform/errors.js";
-import { newestFirst, pageOf } from "../platform/paging.js";
+import { newestFirstList } from "../platform/paging.js";
+import { statement, firstRow } from "../platform/statements.js";
 import { mayActFor, selectActs } from "../talent/authority.js";
 import { actSummary } from "../talent/queries.js";
 import { talents } from "../talent/tables.js";
+import { holdsSlot } from "./slots.js";
 import { gigs } from "./tables.js";
 
 // Nested so that columns keep their table's name even in a one-table select.
@@ -40,31 +42,23 @@ function presentOwnGig(ctx, row) {
   return { ...gig, actions: allowedActions(gigTable, gig, "organizer", now) };
 }
 
-export async function listOwnGigs(ctx, { group, cursor, limit }) {
-  const { after, order } = newestFirst(gigs.id, cursor);
-  const isCurrent = and(gt(gigs.endAt, ctx.clock.now()), ne(gigs.status, "cancelled"));
-  const rows = await ctx.db
-    .select({ ...gigColumns, ...ownGigCounts })
-    .from(gigs)
-    .where(
-      and(
-        eq(gigs.organizerId, ctx.user.id),
+export const listOwnGigs = newestFirstList(
+  gigs.id,
+  ({ db, user, clock }, _filters, { group }) => {
+    const isCurrent = and(gt(gigs.endAt, clock.now()), ne(gigs.status, "cancelled"));
+    return {
+      select: db.select({ ...gigColumns, ...ownGigCounts }).from(gigs),
+      where: and(
+        eq(gigs.organizerId, user.id),
         { current: isCurrent, past: not(isCurrent) }[group],
-        after,
       ),
-    )
-    .orderBy(order)
-    .limit(limit + 1);
-  return pageOf(
-    rows,
-    limit,
-    ({ id }) => id,
-    (row) => presentOwnGig(ctx, row),
-  );
-}
+    };
+  },
+  presentOwnGig,
+);
 
-async function lineupOf(ctx, gig) {
-  const lineup = await ctx.db
+const heldSlots = statement(({ db }, { gigId }) =>
+  db
     .select({
       bookingId: bookings.id,
       status: bookings.status,
@@ -73,21 +67,30 @@ async function lineupOf(ctx, gig) {
     })
     .from(bookings)
     .innerJoin(talents, eq(talents.id, bookings.talentId))
-    .where(and(eq(bookings.gigId, gig.id), ne(bookings.status, "cancelled")))
-    .orderBy(bookings.id);
+    .where(and(eq(bookings.gigId, gigId), holdsSlot))
+    .orderBy(bookings.id),
+);
+
+async function lineupOf(ctx, gig) {
+  const lineup = gig.slotsFilled > 0 ? await heldSlots(ctx, { gigId: gig.id }) : [];
   return {
     lineup,
     committed: lineup.reduce((total, { fee }) => total + splitCharge({ fee }).charge, 0),
   };
 }
 
+const myActsOn = statement((ctx, days) =>
+  selectActs(ctx, {
+    availability: availabilityOn(talents.id, days),
+    lastMessage: sql`coalesce((select ${bids.message} from ${bids} where ${bids.talentId} = ${talents.id} and ${bids.message} <> '' order by ${bids.id} desc limit 1), '')`,
+  }).where(mayActFor(ctx.user, talents.id)),
+);
+
 /** How the gig stands for each act that the user may act for, best match first. */
 async function actsFacing(ctx, gig) {
+  const { firstDay, lastDay } = gig;
   const [acts, bidsByAct] = await Promise.all([
-    selectActs(ctx, {
-      availability: availabilityOn(talents.id, gig),
-      lastMessage: sql`coalesce((select ${bids.message} from ${bids} where ${bids.talentId} = ${talents.id} and ${bids.message} <> '' order by ${bids.id} desc limit 1), '')`,
-    }).where(mayActFor(ctx.user, talents.id)),
+    myActsOn(ctx, { firstDay, lastDay }),
     latestBids(ctx, gig.id),
   ]);
   return acts
@@ -101,19 +104,26 @@ async function actsFacing(ctx, gig) {
     .sort((a, b) => b.score - a.score);
 }
 
-export async function getGig(ctx, id) {
-  const isOrganizer = ctx.user.role === "organizer";
-  const [row] = await ctx.db
-    .select({ ...gigColumns, ...(isOrganizer && ownGigCounts), organizer: organizerSummary })
+const findGig = firstRow(({ db, user }, { id }) =>
+  db
+    .select({
+      ...gigColumns,
+      ...(user.role === "organizer" && ownGigCounts),
+      organizer: organizerSummary,
+    })
     .from(gigs)
     .innerJoin(users, eq(users.id, gigs.organizerId))
-    .where(eq(gigs.id, id));
+    .where(eq(gigs.id, id)),
+);
+
+export async function getGig(ctx, id) {
+  const row = await findGig(ctx, { id });
   if (found(row).organizerId === ctx.user.id)
     return { ...presentOwnGig(ctx, row), ...(await lineupOf(ctx, row)) };
 
   const { pendingCount, unseenCount, shortlistCount, ...gig } = row;
   const status = gigStatusAt(gig, ctx.clock.now());
-  if (isOrganizer) return { ...gig, status, actions: [] };
+  if (ctx.user.role === "organizer") return { ...gig, status, actions: [] };
   return {
     ...gig,
     status,

@@ -16,7 +16,7 @@ export default function gigRoutes(app) {
       querystring: pageQuery.extend({ group: z.enum(["current", "past"]).optional() }),
       response: ok(pageShape(ownGigShape)),
     },
-    handler: ({ ctx, query }) => listOwnGigs(ctx, query),
+    handler: ({ ctx, query: { group, ...page } }) => listOwnGigs(ctx, page, { group }),
   });
 
   app.post("/gigs", {

@@ -1,10 +1,10 @@
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { endPendingBids } from "../bids/ending.js";
 import { bookings } from "../bookings/tables.js";
 import { endGigOffers } from "../offers/ending.js";
 import { conflict } from "../platform/errors.js";
-import { moveGig } from "./state.js";
-import { gigs } from "./tables.js";
+import { firstRow } from "../platform/statements.js";
+import { moveGig, updateGig } from "./state.js";
 
 // Each of these takes a gig that the caller has locked.
 
@@ -19,21 +19,23 @@ export async function followSlots(ctx, gig) {
 }
 
 async function countSlots(ctx, gig, slotsFilled) {
-  await ctx.db.update(gigs).set({ slotsFilled }).where(eq(gigs.id, gig.id));
+  await updateGig(ctx, { id: gig.id, slotsFilled });
   await followSlots(ctx, { ...gig, slotsFilled });
 }
 
+/** Written out, not bound, so that prepared plans can use the index of held slots. */
+export const holdsSlot = sql`${bookings.status} <> 'cancelled'`;
+
+const slotHeld = firstRow(({ db }, { gigId, talentId }) =>
+  db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(and(eq(bookings.gigId, gigId), eq(bookings.talentId, talentId), holdsSlot)),
+);
+
 export async function requireNoSlot(ctx, gig, talentId) {
-  if (gig.slotsFilled === 0) return;
-  const held = await ctx.db.$count(
-    bookings,
-    and(
-      eq(bookings.gigId, gig.id),
-      eq(bookings.talentId, talentId),
-      ne(bookings.status, "cancelled"),
-    ),
-  );
-  if (held > 0) throw conflict("already_booked");
+  if (gig.slotsFilled > 0 && (await slotHeld(ctx, { gigId: gig.id, talentId })))
+    throw conflict("already_booked");
 }
 
 export async function takeSlot(ctx, gig, talentId) {

@@ -1,37 +1,40 @@
 import { gigStatusAt, gigTable } from "@talent-booking/domain/states/gig";
-import { and, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
+import { storedColumns } from "../platform/columns.js";
 import { found } from "../platform/errors.js";
+import { firstRow, updateById } from "../platform/statements.js";
 import { requireTransition } from "../platform/transitions.js";
 import { gigs } from "./tables.js";
 
 const GIG = { table: gigTable, noun: "gig" };
 
-/** Whatever touches a gig's bids, offers or slots locks the gig first, so locks are always taken in one order. */
-export async function lockGig(ctx, id, { strength = "no key update", where } = {}) {
-  const [gig] = await ctx.db
-    .select()
+export const updateGig = updateById(gigs);
+
+const lockRow = firstRow(({ db }, { id, shared }) =>
+  db
+    .select(storedColumns(gigs))
     .from(gigs)
-    .where(and(eq(gigs.id, id), where))
-    .for(strength);
-  return { ...found(gig), status: gigStatusAt(gig, ctx.clock.now()) };
+    .where(eq(gigs.id, id))
+    .for(shared ? "share" : "no key update"),
+);
+
+/** Whatever touches a gig's bids, offers or slots locks the gig first, so locks are always taken in one order. */
+export async function lockGig(ctx, id, { shared } = {}) {
+  const gig = found(await lockRow(ctx, { id, shared }));
+  return { ...gig, status: gigStatusAt(gig, ctx.clock.now()) };
 }
 
-export const lockOwnGig = (ctx, id) =>
-  lockGig(ctx, id, { where: eq(gigs.organizerId, ctx.user.id) });
+export async function lockOwnGig(ctx, id) {
+  const gig = await lockGig(ctx, id);
+  return found(gig.organizerId === ctx.user.id && gig);
+}
 
 export const requireGigAction = (ctx, gig, action, actor) =>
   requireTransition(ctx, GIG, action, gig, actor);
 
 /** The one place where a gig's status changes. */
-export async function moveGig(ctx, gig, action, actor, changes) {
-  const status = requireGigAction(ctx, gig, action, actor);
-  const [moved] = await ctx.db
-    .update(gigs)
-    .set({ ...changes, status })
-    .where(eq(gigs.id, gig.id))
-    .returning();
-  return moved;
-}
+export const moveGig = (ctx, gig, action, actor, changes) =>
+  updateGig(ctx, { id: gig.id, ...changes, status: requireGigAction(ctx, gig, action, actor) });
 
 export const gigNotice = (gig, kind, to, values) => ({
   to,

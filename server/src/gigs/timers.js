@@ -4,8 +4,7 @@ import { endPendingBids } from "../bids/ending.js";
 import { bids } from "../bids/tables.js";
 import { announce, notify } from "../notifications/notify.js";
 import { transact } from "../platform/context.js";
-import { gigNotice, lockGig } from "./state.js";
-import { gigs } from "./tables.js";
+import { gigNotice, lockGig, updateGig } from "./state.js";
 
 /** The next of: bidding closes, a day to go, the start. */
 function nextMilestone(gig, now) {
@@ -36,7 +35,7 @@ export function runGigTimer(ctx, gigId) {
   return transact(ctx, async (ctx) => {
     const gig = await lockGig(ctx, gigId);
     // The lock gives the status as the clock has it; storing it takes the gig out of Discover's index.
-    await ctx.db.update(gigs).set({ status: gig.status }).where(eq(gigs.id, gigId));
+    await updateGig(ctx, { id: gigId, status: gig.status });
     const now = ctx.clock.now();
     if (now >= gig.startAt) await endPendingBids(ctx, gig, "gig_started");
     else await remindOfWaitingBids(ctx, gig);

@@ -1,21 +1,21 @@
 import { and, eq, isNull, sql } from "drizzle-orm";
 import { users } from "../accounts/tables.js";
-import { prepared } from "../platform/context.js";
+import { statement } from "../platform/statements.js";
 import { rosterLinks } from "../roster/tables.js";
 import { linkIsActive } from "../talent/authority.js";
 import { talents } from "../talent/tables.js";
 
-const idList = (name) => sql`${sql.placeholder(name)}::uuid[]`;
+// As a subquery its length is hidden from the planner, which then keeps one plan.
+const idList = (ids) => sql`(select ${ids}::text)::uuid[]`;
 
-const people = sql`(
-  select unnest(${idList("userIds")}) as user_id, null::uuid as act_id
-  union all select ${talents.ownerUserId}, ${talents.id} from ${talents} where ${talents.id} = any(${idList("talentIds")})
-  union all select ${rosterLinks.repUserId}, ${rosterLinks.talentId} from ${rosterLinks}
-    where ${rosterLinks.talentId} = any(${idList("talentIds")}) and ${linkIsActive}
-) as people`;
-
-const peopleByIds = prepared("audience", (db) =>
-  db
+const peopleByIds = statement(({ db }, { userIds, talentIds }) => {
+  const people = sql`(
+    select unnest(${idList(userIds)}) as user_id, null::uuid as act_id
+    union all select ${talents.ownerUserId}, ${talents.id} from ${talents} where ${talents.id} = any(${idList(talentIds)})
+    union all select ${rosterLinks.repUserId}, ${rosterLinks.talentId} from ${rosterLinks}
+      where ${rosterLinks.talentId} = any(${idList(talentIds)}) and ${linkIsActive}
+  ) as people`;
+  return db
     .select({
       id: users.id,
       role: users.role,
@@ -24,8 +24,8 @@ const peopleByIds = prepared("audience", (db) =>
       actId: sql`people.act_id`,
     })
     .from(people)
-    .innerJoin(users, and(eq(users.id, sql`people.user_id`), isNull(users.deletionRequestedAt))),
-);
+    .innerJoin(users, and(eq(users.id, sql`people.user_id`), isNull(users.deletionRequestedAt)));
+});
 
 const namedUsers = ({ organizerId, userId }) => [organizerId, userId].filter(Boolean);
 

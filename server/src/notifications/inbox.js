@@ -1,5 +1,6 @@
-import { and, eq, isNull, or } from "drizzle-orm";
-import { newestFirst, pageOf } from "../platform/paging.js";
+import { and, count, eq, isNull, or } from "drizzle-orm";
+import { newestFirstList } from "../platform/paging.js";
+import { statement, firstRow } from "../platform/statements.js";
 import { mayActFor } from "../talent/authority.js";
 import { notifications } from "./tables.js";
 import { presentNotification } from "./wording.js";
@@ -11,35 +12,36 @@ const readableBy = (user) =>
     or(isNull(notifications.talentId), mayActFor(user, notifications.talentId)),
   );
 
-export async function listNotifications(ctx, { cursor, limit }) {
-  const { after, order } = newestFirst(notifications.id, cursor);
-  const rows = await ctx.db
-    .select()
+export const listNotifications = newestFirstList(
+  notifications.id,
+  ({ db, user }) => ({ select: db.select().from(notifications), where: readableBy(user) }),
+  (ctx, row) => presentNotification(row, ctx.user, ctx.language),
+);
+
+// The bell shows "99+" from here on, so counting further would be wasted.
+const MOST_COUNTED = 100;
+
+const unreadCount = firstRow(({ db, user }) => {
+  const unread = db
+    .select({ id: notifications.id })
     .from(notifications)
-    .where(and(readableBy(ctx.user), after))
-    .orderBy(order)
-    .limit(limit + 1);
-  return pageOf(
-    rows,
-    limit,
-    ({ id }) => id,
-    (row) => presentNotification(row, ctx.user, ctx.language),
-  );
-}
+    .where(and(readableBy(user), isNull(notifications.readAt)))
+    .limit(MOST_COUNTED);
+  return db.select({ unread: count() }).from(unread.as("unread"));
+});
 
-export const countUnreadNotifications = (ctx) =>
-  ctx.db.$count(notifications, and(readableBy(ctx.user), isNull(notifications.readAt)));
+export const countUnreadNotifications = async (ctx) => (await unreadCount(ctx)).unread;
 
-/** Marks one notification as read, or all of them. */
-export async function markRead(ctx, id) {
-  await ctx.db
+/** Marks the notification with this `id` as read, or all of them. */
+export const markRead = statement(({ db, user, clock }, { id }) =>
+  db
     .update(notifications)
-    .set({ readAt: ctx.clock.now() })
+    .set({ readAt: clock.now() })
     .where(
       and(
-        eq(notifications.userId, ctx.user.id),
+        eq(notifications.userId, user.id),
         isNull(notifications.readAt),
         id && eq(notifications.id, id),
       ),
-    );
-}
+    ),
+);

@@ -1,12 +1,14 @@
 import { publicName } from "../accounts/users.js";
 import { emitTo } from "../platform/realtime.js";
+import { insertAll } from "../platform/statements.js";
 import { recordActivity } from "../roster/activity.js";
 import { resolveAudiences } from "./audience.js";
 import { notifications } from "./tables.js";
 import { presentNotification } from "./wording.js";
 
-// Keeps a statement under the limit on bound parameters.
-const ROWS_PER_INSERT = 1000;
+const storeNotifications = insertAll(notifications, (insert) =>
+  insert.onConflictDoNothing().returning(),
+);
 
 function emitChanged(ctx, members) {
   emitTo(ctx, [...new Set([ctx.user, ...members].filter(Boolean).map(({ id }) => id))], "changed");
@@ -47,20 +49,13 @@ export async function notify(ctx, ...notices) {
   const readers = new Map(audiences.flat().map((member) => [member.id, member]));
   const rows = notices.flatMap((notice, position) => rowsFor(ctx, notice, audiences[position]));
 
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    const stored = await ctx.db
-      .insert(notifications)
-      .values(rows.slice(start, start + ROWS_PER_INSERT))
-      .onConflictDoNothing()
-      .returning();
-    for (const notification of stored) {
-      emitTo(
-        ctx,
-        [notification.userId],
-        "notification",
-        presentNotification(notification, readers.get(notification.userId)),
-      );
-    }
+  for (const stored of rows.length > 0 ? await storeNotifications(ctx, rows) : []) {
+    emitTo(
+      ctx,
+      [stored.userId],
+      "notification",
+      presentNotification(stored, readers.get(stored.userId)),
+    );
   }
   emitChanged(ctx, [...readers.values()]);
 }

@@ -33,7 +33,7 @@ export default function notificationRoutes(app) {
       response: ok(doneShape),
     },
     handler: async ({ ctx, body }) => {
-      await markRead(ctx, body.id);
+      await markRead(ctx, body);
       return DONE;
     },
   });

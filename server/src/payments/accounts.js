@@ -4,6 +4,7 @@ import { newId } from "../platform/columns.js";
 import { transact } from "../platform/context.js";
 import { conflict, Refusal } from "../platform/errors.js";
 import { schedule } from "../platform/jobs.js";
+import { statement } from "../platform/statements.js";
 import { recordChange } from "../roster/activity.js";
 import { requireAct } from "../talent/authority.js";
 import { tokenize } from "./gateways.js";
@@ -18,9 +19,16 @@ const isApproved = (approved) => eq(payoutAccounts.approved, approved);
 export const payoutAccountIdOf = (ctx, holderId) =>
   sql`(select ${payoutAccounts.id} from ${payoutAccounts} where ${and(accountsOf(ctx, holderId), isApproved(true))})`;
 
+const accountRows = statement(({ db }, { holderId, gateway }) =>
+  db
+    .select()
+    .from(payoutAccounts)
+    .where(and(eq(payoutAccounts.holderId, holderId), eq(payoutAccounts.gateway, gateway))),
+);
+
 /** The account in use, and any that waits for the act's owner. */
-export async function getPayoutAccounts(ctx, holderId) {
-  const accounts = await ctx.db.select().from(payoutAccounts).where(accountsOf(ctx, holderId));
+export async function getPayoutAccounts(ctx, holderId, gateway = ctx.gateway.name) {
+  const accounts = await accountRows(ctx, { holderId, gateway });
   return {
     current: accounts.find(({ approved }) => approved) ?? null,
     proposed: accounts.find(({ approved }) => !approved) ?? null,

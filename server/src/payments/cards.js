@@ -1,16 +1,18 @@
 import { and, desc, eq } from "drizzle-orm";
 import { conflict, found } from "../platform/errors.js";
+import { statement } from "../platform/statements.js";
 import { tokenize } from "./gateways.js";
 import { cards } from "./tables.js";
 
-export const MAX_CARDS = 100;
+const MAX_CARDS = 100;
 
 /** A card saved with another gateway, such as a test card, pays for nothing here. */
-export const usableCards = (ctx) =>
+const usableCards = (ctx) =>
   and(eq(cards.userId, ctx.user.id), eq(cards.gateway, ctx.gateway.name));
 
-export const listCards = (ctx) =>
-  ctx.db.select().from(cards).where(usableCards(ctx)).orderBy(desc(cards.id));
+export const listCards = statement((ctx) =>
+  ctx.db.select().from(cards).where(usableCards(ctx)).orderBy(desc(cards.id)),
+);
 
 export async function saveCard(ctx, { number }) {
   const saved = await tokenize(ctx, "saveCard", "number", number);

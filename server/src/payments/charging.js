@@ -1,5 +1,4 @@
 import { splitCharge } from "@talent-booking/domain/settlement";
-import { and, eq } from "drizzle-orm";
 import {
   bookingNotice,
   lockBooking,
@@ -12,23 +11,20 @@ import { announce, notify } from "../notifications/notify.js";
 import { transact } from "../platform/context.js";
 import { conflict, found, Refusal } from "../platform/errors.js";
 import { schedule } from "../platform/jobs.js";
-import { usableCards } from "./cards.js";
+import { listCards } from "./cards.js";
+import { chargesOf, findCharge, insertCharge, storeOutcome } from "./chargeRows.js";
 import { carryOut, gatewayNamed } from "./gateways.js";
 import { markInvoicePaid } from "./invoices.js";
 import { chargeKey } from "./keys.js";
 import { postToLedger } from "./ledger.js";
-import { cards, charges } from "./tables.js";
 
 const RECHECK_AFTER_MS = 2000;
-
-const findCharge = async (ctx, key) =>
-  (await ctx.db.select().from(charges).where(eq(charges.key, key)))[0];
 
 /** Records the attempt, and the job that finishes it should this process not. */
 function beginCharge(ctx, bookingId, { cardId, invoiceId }) {
   return transact(ctx, async (ctx) => {
     const booking = await lockBooking(ctx, bookingId);
-    const earlier = await ctx.db.select().from(charges).where(eq(charges.bookingId, bookingId));
+    const earlier = await chargesOf(ctx, { bookingId });
     const repeated = earlier.find(
       ({ status, requestKey }) => status !== "failed" && requestKey === ctx.requestKey,
     );
@@ -36,25 +32,19 @@ function beginCharge(ctx, bookingId, { cardId, invoiceId }) {
 
     requireBookingAction(ctx, booking, "pay");
     if (invoiceId && invoiceId !== booking.invoiceId) throw conflict("invoice_changed");
-    const [card] = await ctx.db
-      .select()
-      .from(cards)
-      .where(and(eq(cards.id, cardId), usableCards(ctx)));
-    const [charge] = await ctx.db
-      .insert(charges)
-      .values({
-        key: chargeKey(booking, earlier.length + 1),
-        bookingId,
-        invoiceId: booking.invoiceId,
-        requestKey: ctx.requestKey,
-        gateway: found(card).gateway,
-        cardToken: card.token,
-        cardLast4: card.last4,
-        amount: splitCharge({ fee: booking.fee }).charge,
-        currency: booking.currency,
-        createdAt: ctx.clock.now(),
-      })
-      .returning();
+    const card = (await listCards(ctx)).find(({ id }) => id === cardId);
+    const charge = await insertCharge(ctx, {
+      key: chargeKey(booking, earlier.length + 1),
+      bookingId,
+      invoiceId: booking.invoiceId,
+      requestKey: ctx.requestKey,
+      gateway: found(card).gateway,
+      cardToken: card.token,
+      cardLast4: card.last4,
+      amount: splitCharge({ fee: booking.fee }).charge,
+      currency: booking.currency,
+      createdAt: ctx.clock.now(),
+    });
     await updateBooking(ctx, booking, { charging: true });
     await schedule(ctx, {
       kind: "payments.charge",
@@ -68,12 +58,7 @@ function beginCharge(ctx, bookingId, { cardId, invoiceId }) {
 function recordCharge(ctx, charge, { status, ref }) {
   return transact(ctx, async (ctx) => {
     const booking = await lockBooking(ctx, charge.bookingId);
-    const recorded = await ctx.db
-      .update(charges)
-      .set({ status, ref })
-      .where(and(eq(charges.key, charge.key), eq(charges.status, "pending")))
-      .returning();
-    if (recorded.length === 0) return;
+    if (!(await storeOutcome(ctx, { key: charge.key, status, ref }))) return;
 
     if (status === "failed") {
       await updateBooking(ctx, booking, { charging: false });
@@ -119,6 +104,6 @@ export async function payBooking(ctx, bookingId, payment) {
 }
 
 export async function recheckCharge(ctx, key) {
-  const charge = await findCharge(ctx, key);
+  const charge = await findCharge(ctx, { key });
   if (charge.status === "pending") await completeCharge(ctx, charge);
 }

@@ -2,64 +2,68 @@ import { platformFeeFor } from "@talent-booking/domain/settlement";
 import { and, eq, sql } from "drizzle-orm";
 import { users } from "../accounts/tables.js";
 import { publicNameOf } from "../accounts/users.js";
+import { firstRow, statement, updateById } from "../platform/statements.js";
 import { invoiceCounters, invoices } from "./tables.js";
 
+const updateInvoice = updateById(invoices);
+
 /** A counter row, not a sequence: it rolls back with its transaction, so numbers have no gaps. */
-async function nextNumber(ctx, organizerId) {
-  const [{ issued }] = await ctx.db
+const countInvoice = firstRow(({ db }, { organizerId }) =>
+  db
     .insert(invoiceCounters)
     .values({ organizerId, issued: 1 })
     .onConflictDoUpdate({
       target: invoiceCounters.organizerId,
       set: { issued: sql`${invoiceCounters.issued} + 1` },
     })
-    .returning();
-  return `INV-${String(issued).padStart(4, "0")}`;
-}
+    .returning(),
+);
 
-export async function issueInvoice(
-  ctx,
-  { id, organizerId, talentId, stageName, currency },
-  { fee, depositBp },
-) {
-  const [invoice] = await ctx.db
+const insertInvoice = firstRow(({ db }, invoice) => {
+  const organizerName = sql`(select ${publicNameOf(users)} from ${users} where ${users.id} = ${invoice.organizerId})`;
+  return db
     .insert(invoices)
-    .values({
-      bookingId: id,
-      stageName,
-      organizerName: sql`(select ${publicNameOf(users)} from ${users} where ${users.id} = ${organizerId})`,
-      organizerId,
-      talentId,
-      currency,
-      depositBp,
-      number: await nextNumber(ctx, organizerId),
-      amount: fee,
-      platformFee: platformFeeFor(fee),
-      issuedAt: ctx.clock.now(),
-    })
+    .values({ ...invoice, organizerName })
     .returning();
-  return invoice;
+});
+
+const voidIfOpen = statement(({ db }, { id }) =>
+  db
+    .update(invoices)
+    .set({ status: "void" })
+    .where(and(eq(invoices.id, id), eq(invoices.status, "open"))),
+);
+
+export async function issueInvoice(ctx, booking, { fee, depositBp }) {
+  const { id: bookingId, organizerId, talentId, stageName, currency } = booking;
+  const { issued } = await countInvoice(ctx, { organizerId });
+  return insertInvoice(ctx, {
+    bookingId,
+    organizerId,
+    talentId,
+    stageName,
+    currency,
+    depositBp,
+    number: `INV-${String(issued).padStart(4, "0")}`,
+    amount: fee,
+    platformFee: platformFeeFor(fee),
+    issuedAt: ctx.clock.now(),
+  });
 }
 
 export async function voidOpenInvoice(ctx, { invoiceId }) {
-  if (invoiceId)
-    await ctx.db
-      .update(invoices)
-      .set({ status: "void" })
-      .where(and(eq(invoices.id, invoiceId), eq(invoices.status, "open")));
+  if (invoiceId) await voidIfOpen(ctx, { id: invoiceId });
 }
 
-export async function markInvoicePaid(ctx, charge, paymentIntentRef) {
-  await ctx.db
-    .update(invoices)
-    .set({ status: "paid", paymentIntentRef, cardLast4: charge.cardLast4, paidAt: ctx.clock.now() })
-    .where(eq(invoices.id, charge.invoiceId));
-}
+export const markInvoicePaid = (ctx, { invoiceId, cardLast4 }, paymentIntentRef) =>
+  updateInvoice(ctx, {
+    id: invoiceId,
+    status: "paid",
+    paymentIntentRef,
+    cardLast4,
+    paidAt: ctx.clock.now(),
+  });
 
 /** An invoice counts as refunded only when all of it came back. */
-export async function markInvoiceRefunded(ctx, { invoiceId, award }, refundedAmount) {
-  await ctx.db
-    .update(invoices)
-    .set({ refundedAmount, status: award === 0 ? "refunded" : "paid" })
-    .where(eq(invoices.id, invoiceId));
-}
+export const markInvoiceRefunded = (ctx, { invoiceId, award }, refundedAmount) =>
+  updateInvoice(ctx, { id: invoiceId, refundedAmount, status: award === 0 ? "refunded" : "paid" });

@@ -1,3 +1,4 @@
+import { insertInto } from "../platform/statements.js";
 import { ledgerEntries } from "./tables.js";
 
 export const ACCOUNTS_BY_SHARE = {
@@ -8,17 +9,17 @@ export const ACCOUNTS_BY_SHARE = {
   refund: { fromAccount: "escrow", toAccount: "organizer" },
 };
 
+const insertEntry = insertInto(ledgerEntries);
+
 /** Posts one share of a booking's money, in the transaction of the change that moved it. */
 export async function postToLedger(ctx, booking, share, amount) {
   if (amount === 0) return;
-  await ctx.db
-    .insert(ledgerEntries)
-    .values({
-      bookingId: booking.id,
-      share,
-      ...ACCOUNTS_BY_SHARE[share],
-      amount,
-      currency: booking.currency,
-      at: ctx.clock.now(),
-    });
+  await insertEntry(ctx, {
+    bookingId: booking.id,
+    share,
+    ...ACCOUNTS_BY_SHARE[share],
+    amount,
+    currency: booking.currency,
+    at: ctx.clock.now(),
+  });
 }

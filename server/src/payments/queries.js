@@ -2,7 +2,8 @@ import { splitDeposit } from "@talent-booking/domain/settlement";
 import { and, eq, getTableColumns, or } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { bookings } from "../bookings/tables.js";
-import { newestFirst, pageOf } from "../platform/paging.js";
+import { newestFirstList } from "../platform/paging.js";
+import { firstRow } from "../platform/statements.js";
 import { isPartyTo, mayActFor } from "../talent/authority.js";
 import { talents } from "../talent/tables.js";
 import { invoices, payouts, transfers } from "./tables.js";
@@ -26,22 +27,18 @@ const presentInvoice = (ctx, { cardLast4, ...invoice }) => ({
   ...(ctx.user.id === invoice.organizerId && { cardLast4 }),
 });
 
-export const findInvoice = async (ctx, id) =>
-  presentInvoice(ctx, (await selectInvoices(ctx).where(eq(invoices.id, id)))[0]);
+const invoiceById = firstRow((ctx, { id }) => selectInvoices(ctx).where(eq(invoices.id, id)));
 
-export async function listInvoices(ctx, { talentId, cursor, limit }) {
-  const { after, order } = newestFirst(invoices.id, cursor);
-  const rows = await selectInvoices(ctx)
-    .where(and(isPartyTo(ctx.user, invoices), talentId && eq(invoices.talentId, talentId), after))
-    .orderBy(order)
-    .limit(limit + 1);
-  return pageOf(
-    rows,
-    limit,
-    ({ id }) => id,
-    (row) => presentInvoice(ctx, row),
-  );
-}
+export const findInvoice = async (ctx, id) => presentInvoice(ctx, await invoiceById(ctx, { id }));
+
+export const listInvoices = newestFirstList(
+  invoices.id,
+  (ctx, { talentId }) => ({
+    select: selectInvoices(ctx),
+    where: and(isPartyTo(ctx.user, invoices), talentId && eq(invoices.talentId, talentId)),
+  }),
+  presentInvoice,
+);
 
 const [net, commission] = ["net", "commission"].map((share) => alias(transfers, share));
 
@@ -65,8 +62,9 @@ const selectPayouts = (ctx) =>
       and(eq(commission.bookingId, payouts.bookingId), eq(commission.share, "commission")),
     );
 
-export const findPayout = async (ctx, bookingId) =>
-  (await selectPayouts(ctx).where(eq(payouts.bookingId, bookingId)))[0];
+export const findPayout = firstRow((ctx, { bookingId }) =>
+  selectPayouts(ctx).where(eq(payouts.bookingId, bookingId)),
+);
 
 /** A representative also keeps the lines on which they earned commission for an act that has left. */
 export const visiblePayouts = (user) =>
@@ -74,11 +72,7 @@ export const visiblePayouts = (user) =>
     ? or(mayActFor(user, payouts.talentId), eq(payouts.repUserId, user.id))
     : mayActFor(user, payouts.talentId);
 
-export async function listPayouts(ctx, { talentId, cursor, limit }) {
-  const { after, order } = newestFirst(payouts.id, cursor);
-  const rows = await selectPayouts(ctx)
-    .where(and(visiblePayouts(ctx.user), talentId && eq(payouts.talentId, talentId), after))
-    .orderBy(order)
-    .limit(limit + 1);
-  return pageOf(rows, limit, ({ id }) => id);
-}
+export const listPayouts = newestFirstList(payouts.id, (ctx, { talentId }) => ({
+  select: selectPayouts(ctx),
+  where: and(visiblePayouts(ctx.user), talentId && eq(payouts.talentId, talentId)),
+}));

@@ -1,10 +1,14 @@
 import { splitCharge } from "@talent-booking/domain/settlement";
-import { and, eq } from "drizzle-orm";
 import { updateBooking } from "../bookings/state.js";
 import { schedule } from "../platform/jobs.js";
+import { insertAll, insertInto } from "../platform/statements.js";
+import { chargesOf } from "./chargeRows.js";
 import { TRANSFER_SHARES, transferKey } from "./keys.js";
 import { postToLedger } from "./ledger.js";
-import { charges, payouts, transfers } from "./tables.js";
+import { payouts, transfers } from "./tables.js";
+
+const insertPayout = insertInto(payouts);
+const insertTransfers = insertAll(transfers);
 
 /** A payout follows its net transfer, so that one exists even when commission leaves nothing. */
 export const sharesToTransfer = (split) =>
@@ -15,28 +19,23 @@ export const transferJob = ({ key }) => ({ kind: "payments.transfer", subjectId:
 /** Divides a locked, paid booking's escrow by its award, once. Jobs then make the transfers. */
 export async function settle(ctx, booking, award) {
   const { id: bookingId, talentId, repUserId, organizerId, currency } = booking;
-  const [charge] = await ctx.db
-    .select()
-    .from(charges)
-    .where(and(eq(charges.bookingId, bookingId), eq(charges.status, "succeeded")));
+  const charge = (await chargesOf(ctx, { bookingId })).find(({ status }) => status === "succeeded");
   const split = splitCharge({ ...booking, award });
   await updateBooking(ctx, booking, { award });
   await postToLedger(ctx, booking, "platform", split.platform);
 
   if (award > 0) {
-    await ctx.db
-      .insert(payouts)
-      .values({
-        bookingId,
-        talentId,
-        repUserId,
-        currency,
-        gross: award,
-        commission: split.commission,
-        platformFee: split.platform,
-        net: split.net,
-        createdAt: ctx.clock.now(),
-      });
+    await insertPayout(ctx, {
+      bookingId,
+      talentId,
+      repUserId,
+      currency,
+      gross: award,
+      commission: split.commission,
+      platformFee: split.platform,
+      net: split.net,
+      createdAt: ctx.clock.now(),
+    });
   }
   const holders = { net: talentId, commission: repUserId, refund: organizerId };
   const owed = sharesToTransfer(split).map((share) => ({
@@ -49,6 +48,6 @@ export async function settle(ctx, booking, award) {
     currency,
     destination: share === "refund" ? charge.ref : null,
   }));
-  await ctx.db.insert(transfers).values(owed);
+  await insertTransfers(ctx, owed);
   await schedule(ctx, ...owed.map(transferJob));
 }

@@ -4,30 +4,30 @@ import { bookingNotice, lockBooking, moveBooking, systemMay } from "../bookings/
 import { announce, notify } from "../notifications/notify.js";
 import { contextFor, transact } from "../platform/context.js";
 import { schedule } from "../platform/jobs.js";
+import { firstRow } from "../platform/statements.js";
+import { getPayoutAccounts } from "./accounts.js";
 import { carryOut, gatewayNamed } from "./gateways.js";
 import { markInvoiceRefunded } from "./invoices.js";
 import { transferKey } from "./keys.js";
 import { postToLedger } from "./ledger.js";
 import { transferJob } from "./settling.js";
-import { payoutAccounts, transfers } from "./tables.js";
+import { transfers } from "./tables.js";
 
-const findTransfer = async (ctx, key) =>
-  (await ctx.db.select().from(transfers).where(eq(transfers.key, key)))[0];
+const findTransfer = firstRow(({ db }, { key }) =>
+  db.select().from(transfers).where(eq(transfers.key, key)),
+);
 
-async function updateTransfer(ctx, { key }, changes) {
-  const [updated] = await ctx.db
-    .update(transfers)
-    .set(changes)
-    .where(eq(transfers.key, key))
-    .returning();
-  return updated;
-}
+const updateRow = firstRow(({ db }, { key, ...changes }) =>
+  db.update(transfers).set(changes).where(eq(transfers.key, key)).returning(),
+);
+
+const updateTransfer = (ctx, { key }, changes) => updateRow(ctx, { key, ...changes });
 
 /** A transfer changes only under its booking's lock. */
 function withLockedTransfer(ctx, { key, bookingId }, work) {
   return transact(ctx, async (ctx) => {
     const booking = await lockBooking(ctx, bookingId);
-    return work(ctx, await findTransfer(ctx, key), booking);
+    return work(ctx, await findTransfer(ctx, { key }), booking);
   });
 }
 
@@ -47,16 +47,7 @@ async function beginTransfer(ctx, transfer, booking) {
   if (transfer.share === "refund" || transfer.amount === 0)
     return updateTransfer(ctx, transfer, { status: "in_transit" });
 
-  const [account] = await ctx.db
-    .select()
-    .from(payoutAccounts)
-    .where(
-      and(
-        eq(payoutAccounts.holderId, transfer.holderId),
-        eq(payoutAccounts.gateway, transfer.gateway),
-        eq(payoutAccounts.approved, true),
-      ),
-    );
+  const { current: account } = await getPayoutAccounts(ctx, transfer.holderId, transfer.gateway);
   if (!account) await tellHolder(ctx, booking, transfer, "account_needed");
   if (!account || account.id === transfer.accountId) return null;
   return updateTransfer(ctx, transfer, {
@@ -97,7 +88,7 @@ async function recordFailure(ctx, transfer, booking) {
 
 /** Sends one share, and returns when to try again, if at all. */
 export async function sendTransfer(ctx, key) {
-  const owed = await findTransfer(ctx, key);
+  const owed = await findTransfer(ctx, { key });
   const attempt = owed && (await withLockedTransfer(ctx, owed, beginTransfer));
   if (!attempt) return undefined;
 

@@ -3,6 +3,7 @@ import { DAY, HOUR } from "@talent-booking/domain/time";
 import { and, eq, gt, lte } from "drizzle-orm";
 import { transact } from "./context.js";
 import { conflict, invalidField } from "./errors.js";
+import { firstRow, statement } from "./statements.js";
 import { idempotencyKeys } from "./tables.js";
 
 const MAX_KEY_LENGTH = 255;
@@ -25,26 +26,33 @@ const rowOf = ({ userId, fingerprint }) =>
   and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.fingerprint, fingerprint));
 
 /** Inserts the key, or takes over an expired one. A twin request waits here until ours commits. */
-async function claim(ctx, row) {
-  const claimed = await ctx.db
+const claim = firstRow(({ db, clock }, row) =>
+  db
     .insert(idempotencyKeys)
     .values(row)
     .onConflictDoUpdate({
       target: [idempotencyKeys.userId, idempotencyKeys.fingerprint],
-      set: row,
-      setWhere: lte(idempotencyKeys.expiresAt, ctx.clock.now()),
+      set: { answer: null, ...row },
+      setWhere: lte(idempotencyKeys.expiresAt, clock.now()),
     })
-    .returning({ userId: idempotencyKeys.userId });
-  return claimed.length > 0;
-}
+    .returning({ userId: idempotencyKeys.userId }),
+);
 
-async function firstAnswer(ctx, row) {
-  const [first] = await ctx.db
+const storeAnswer = statement(({ db }, { answer, ...row }) =>
+  db.update(idempotencyKeys).set({ answer }).where(rowOf(row)),
+);
+
+const findLive = firstRow(({ db, clock }, row) =>
+  db
     .select()
     .from(idempotencyKeys)
-    .where(and(rowOf(row), gt(idempotencyKeys.expiresAt, ctx.clock.now())));
+    .where(and(rowOf(row), gt(idempotencyKeys.expiresAt, clock.now()))),
+);
+
+async function firstAnswer(ctx, row) {
+  const first = await findLive(ctx, row);
   if (first && first.bodyHash !== row.bodyHash) throw conflict("key_reused");
-  return first?.answer.json;
+  return first?.answer;
 }
 
 /**
@@ -63,7 +71,7 @@ export const replayRepeatedPosts = (requireStillEntitled) => (route) => {
 
     async function execute(commandCtx) {
       request.ctx = { ...commandCtx, requestKey: row.fingerprint + row.bodyHash };
-      return { json: reply.serialize(await handler(request, reply)) };
+      return reply.serialize(await handler(request, reply));
     }
 
     async function replay(replayCtx) {
@@ -75,14 +83,14 @@ export const replayRepeatedPosts = (requireStillEntitled) => (route) => {
     async function atomically(txCtx) {
       if (!(await claim(txCtx, row))) return replay(txCtx);
       const answer = await execute(txCtx);
-      await txCtx.db.update(idempotencyKeys).set({ answer }).where(rowOf(row));
-      return answer.json;
+      await storeAnswer(txCtx, { ...row, answer });
+      return answer;
     }
 
     async function thenRemember() {
       const answer = await execute(ctx);
       await claim(ctx, { ...row, answer });
-      return answer.json;
+      return answer;
     }
 
     const json = route.config?.outsideTransaction

@@ -1,6 +1,7 @@
 import { and, eq, inArray, lte, sql } from "drizzle-orm";
 import { newId } from "./columns.js";
 import { afterCommit } from "./context.js";
+import { insertAll, statement } from "./statements.js";
 import { jobs } from "./tables.js";
 
 const POLL_MS = 500;
@@ -8,18 +9,46 @@ const LEASE_MS = 5000;
 const MAX_RUNNING = 8;
 const MAX_BACKOFF_MS = 10 * 60_000;
 
+const upsertJobs = insertAll(jobs, (insert) =>
+  insert.onConflictDoUpdate({
+    target: [jobs.kind, jobs.subjectId],
+    set: { runAt: sql`excluded.run_at`, failures: 0, lease: null },
+  }),
+);
+
+const claimDue = statement(({ db, clock }, { lease, until, room }) => {
+  const due = db
+    .select({ kind: jobs.kind, subjectId: jobs.subjectId })
+    .from(jobs)
+    .where(lte(jobs.runAt, clock.now()))
+    .orderBy(jobs.runAt)
+    .limit(room)
+    .for("update", { skipLocked: true });
+  return db
+    .update(jobs)
+    .set({ lease, runAt: until })
+    .where(sql`(${jobs.kind}, ${jobs.subjectId}) in ${due}`)
+    .returning();
+});
+
+const stillOurs = ({ kind, subjectId, lease }) =>
+  and(eq(jobs.kind, kind), eq(jobs.subjectId, subjectId), eq(jobs.lease, lease));
+
+const finishJob = statement(({ db }, job) => db.delete(jobs).where(stillOurs(job)));
+
+const postponeJob = statement(({ db }, job) =>
+  db
+    .update(jobs)
+    .set({ runAt: job.runAt, failures: job.failures, lease: null })
+    .where(stillOurs(job)),
+);
+
 /** Sets jobs `{ kind, subjectId, runAt }`, due now by default. A kind has one job for each subject. */
 export async function schedule(ctx, ...wanted) {
   if (wanted.length === 0) return;
   const now = ctx.clock.now();
   const rows = wanted.map(({ runAt = now, ...job }) => ({ ...job, runAt }));
-  await ctx.db
-    .insert(jobs)
-    .values(rows)
-    .onConflictDoUpdate({
-      target: [jobs.kind, jobs.subjectId],
-      set: { runAt: sql`excluded.run_at`, failures: 0, lease: null },
-    });
+  await upsertJobs(ctx, rows);
   if (rows.some(({ runAt }) => runAt <= now)) afterCommit(ctx, ctx.wakeJobs);
 }
 
@@ -35,32 +64,11 @@ export function createJobRunner(ctx, handlers) {
 
   const later = (milliseconds) => new Date(+ctx.clock.now() + milliseconds);
 
-  function claim(lease) {
-    const due = ctx.db
-      .select({ kind: jobs.kind, subjectId: jobs.subjectId })
-      .from(jobs)
-      .where(lte(jobs.runAt, ctx.clock.now()))
-      .orderBy(jobs.runAt)
-      .limit(MAX_RUNNING - running.size)
-      .for("update", { skipLocked: true });
-    return ctx.db
-      .update(jobs)
-      .set({ lease, runAt: later(LEASE_MS) })
-      .where(sql`(${jobs.kind}, ${jobs.subjectId}) in ${due}`)
-      .returning();
-  }
-
   async function run(job) {
-    const stillOurs = and(
-      eq(jobs.kind, job.kind),
-      eq(jobs.subjectId, job.subjectId),
-      eq(jobs.lease, job.lease),
-    );
-    const postpone = (runAt, failures) =>
-      ctx.db.update(jobs).set({ runAt, failures, lease: null }).where(stillOurs);
+    const postpone = (runAt, failures) => postponeJob(ctx, { ...job, runAt, failures });
     try {
       const next = await handlers[job.kind](ctx, job.subjectId);
-      await (next instanceof Date ? postpone(next, 0) : ctx.db.delete(jobs).where(stillOurs));
+      await (next instanceof Date ? postpone(next, 0) : finishJob(ctx, job));
     } catch (err) {
       ctx.log.warn(
         { err, job: job.kind, subjectId: job.subjectId },
@@ -81,7 +89,8 @@ export function createJobRunner(ctx, handlers) {
         .where(and(lte(jobs.runAt, later(LEASE_MS / 2)), inArray(jobs.lease, leases)));
     }
     if (running.size >= MAX_RUNNING) return;
-    for (const job of await claim(newId())) {
+    const claim = { lease: newId(), until: later(LEASE_MS), room: MAX_RUNNING - running.size };
+    for (const job of await claimDue(ctx, claim)) {
       const finished = run(job)
         .catch(logFault)
         .finally(() => {

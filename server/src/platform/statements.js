@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { getTableColumns, sql } from "drizzle-orm";
 import { v7 as newId } from "uuid";
 
 let statementCount = 0;
@@ -61,7 +61,7 @@ export function statement(build) {
       ...values,
       $userId: ctx.user?.id,
       $talentId: ctx.user?.talentId,
-      $now: ctx.clock.now(),
+      $now: ctx.clock?.now(),
       $gateway: ctx.gateway?.name,
       get $newId() {
         return newId();
@@ -89,3 +89,23 @@ export const updateById = (table) =>
       .where(sql`${table.id} = ${id}`)
       .returning(),
   );
+
+/** Inserts any number of rows with one statement. `finish` adds the clauses that follow. */
+export function insertAll(table, finish = (insert) => insert) {
+  const columns = Object.entries(getTableColumns(table));
+  const layout = sql.raw(
+    columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(", "),
+  );
+  const run = statement(({ db }, { json }) =>
+    finish(
+      db
+        .insert(table)
+        .select(sql`select * from json_to_recordset(${json}::text::json) as given(${layout})`),
+    ),
+  );
+  const withDefaults = (row) =>
+    Object.fromEntries(
+      columns.map(([key, column]) => [key, row[key] ?? column.defaultFn?.() ?? column.default]),
+    );
+  return (ctx, rows) => run(ctx, { json: JSON.stringify(rows.map(withDefaults)) });
+}

@@ -1,4 +1,4 @@
-import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "./columns.js";
 
 export const secrets = pgTable("secrets", { name: text().primaryKey(), value: text().notNull() });
@@ -21,7 +21,7 @@ export const idempotencyKeys = pgTable(
     userId: uuid().notNull(),
     fingerprint: text().notNull(),
     bodyHash: text().notNull(),
-    answer: jsonb(),
+    answer: text(),
     expiresAt: instant().notNull(),
   },
   (row) => [primaryKey({ columns: [row.userId, row.fingerprint] }), index().on(row.expiresAt)],

@@ -1,6 +1,4 @@
-import { and, sql } from "drizzle-orm";
-
-const MAX_WORDS = 8;
+import { sql } from "drizzle-orm";
 
 /** Lower case without accents, done in SQL so that it needs no extension and no particular locale for Latin text. */
 export const folded = (value) =>
@@ -10,9 +8,6 @@ export const folded = (value) =>
 export function containsText(query, columns) {
   if (!query) return undefined;
   const haystack = folded(sql`concat_ws(' ', ${sql.join(columns, sql`, `)})`);
-  return and(
-    ...query
-      .split(/\s+/, MAX_WORDS)
-      .map((word) => sql`strpos(${haystack}, ${folded(sql`${word}::text`)}) > 0`),
-  );
+  const words = sql`regexp_split_to_table(${folded(sql`${query}::text`)}, '\\s+')`;
+  return sql`not exists (select from ${words} as word where strpos(${haystack}, word) = 0)`;
 }

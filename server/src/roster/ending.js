@@ -28,7 +28,10 @@ async function countStakes(ctx, act) {
   const [stakes] = await ctx.db
     .select({
       liveBookings: ctx.db.$count(bookings, isLive),
-      commissionedBookings: ctx.db.$count(bookings, and(isLive, eq(bookings.repUserId, act.repUserId))),
+      commissionedBookings: ctx.db.$count(
+        bookings,
+        and(isLive, eq(bookings.repUserId, act.repUserId)),
+      ),
       payoutsOwed: ctx.db.$count(
         transfers,
         and(eq(transfers.holderId, act.id), ne(transfers.status, "paid")),

@@ -25,7 +25,9 @@ const hasTransfer = (condition) =>
   sql`exists (select from ${transfers} where ${transfers.holderId} = ${talents.id} and ${transfers.status} <> 'paid' and ${condition})`;
 
 const payoutIsStuck = (ctx) =>
-  hasTransfer(or(eq(transfers.status, "failed"), sql`${payoutAccountIdOf(ctx, talents.id)} is null`));
+  hasTransfer(
+    or(eq(transfers.status, "failed"), sql`${payoutAccountIdOf(ctx, talents.id)} is null`),
+  );
 
 /** Acts by name, then invitations. */
 const sortKey = sql`coalesce('a' || lower(${talents.stageName}), 'b')`;

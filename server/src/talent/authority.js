@@ -1,6 +1,7 @@
 import { and, eq, inArray, sql } from "drizzle-orm";
 import { storedColumns } from "../platform/columns.js";
 import { invalidField, found, Refusal } from "../platform/errors.js";
+import { statement, firstRow } from "../platform/statements.js";
 import { rosterLinks } from "../roster/tables.js";
 import { talents } from "./tables.js";
 
@@ -38,12 +39,15 @@ export const selectActs = (ctx, extraColumns) =>
     .from(talents)
     .leftJoin(rosterLinks, activeLink);
 
-export const lockAct = (ctx, talentId) =>
-  ctx.db
-    .select({ id: talents.id })
-    .from(talents)
-    .where(eq(talents.id, talentId))
-    .for("no key update");
+const lockRow = statement(({ db }, { id }) =>
+  db.select({ id: talents.id }).from(talents).where(eq(talents.id, id)).for("no key update"),
+);
+
+export const lockAct = (ctx, id) => lockRow(ctx, { id });
+
+const findAct = firstRow((ctx, { id }) =>
+  selectActs(ctx, { mayAct: sql`${mayActFor(ctx.user, talents.id)}` }).where(eq(talents.id, id)),
+);
 
 /**
  * The act, if this user may act for it. Talent need not name their own.
@@ -52,9 +56,7 @@ export const lockAct = (ctx, talentId) =>
 export async function requireAct(ctx, talentId = ctx.user.talentId, { lock } = {}) {
   if (!talentId) throw invalidField("talentId", "required");
   if (lock) await lockAct(ctx, talentId);
-  const [act] = await selectActs(ctx, { mayAct: sql`${mayActFor(ctx.user, talents.id)}` }).where(
-    eq(talents.id, talentId),
-  );
+  const act = await findAct(ctx, { id: talentId });
   if (!found(act).mayAct) throw new Refusal(403, "not_your_act");
   return act;
 }

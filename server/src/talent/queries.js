@@ -7,6 +7,7 @@ import { findCity } from "../cities/gazetteer.js";
 import { gigs } from "../gigs/tables.js";
 import { payoutAccountIdOf } from "../payments/accounts.js";
 import { found } from "../platform/errors.js";
+import { statement, firstRow } from "../platform/statements.js";
 import { rosterLinks } from "../roster/tables.js";
 import { mayActFor, selectActs } from "./authority.js";
 import { talents } from "./tables.js";
@@ -62,16 +63,18 @@ function presentProfile({ repUserId, commissionBp, alertThreshold, payoutAccount
   };
 }
 
-export async function getProfile(ctx, talentId) {
+const findProfile = firstRow((ctx, { id }) => {
   const visible = or(eq(talents.published, true), mayActFor(ctx.user, talents.id), dealsWith(ctx));
-  const [act] = await selectProfiles(ctx).where(and(eq(talents.id, talentId), visible));
-  return presentProfile(found(act));
-}
+  return selectProfiles(ctx).where(and(eq(talents.id, id), visible));
+});
+
+export const getProfile = async (ctx, id) => presentProfile(found(await findProfile(ctx, { id })));
+
+const myActs = statement((ctx) =>
+  selectProfiles(ctx)
+    .where(mayActFor(ctx.user, talents.id))
+    .orderBy(sql`lower(${talents.stageName})`),
+);
 
 /** Every act that the user may act for, by name. */
-export async function listMyActs(ctx) {
-  const acts = await selectProfiles(ctx)
-    .where(mayActFor(ctx.user, talents.id))
-    .orderBy(sql`lower(${talents.stageName})`);
-  return acts.map(presentProfile);
-}
+export const listMyActs = async (ctx) => (await myActs(ctx)).map(presentProfile);

@@ -23,7 +23,12 @@ export function unreliableGateway() {
       const known = outcomes.get(order.key);
       if (known?.status === "succeeded" || (known && operation === "charge")) return known;
       const fails = isRefused || FAILING.includes(order.cardToken ?? order.accountToken);
-      const outcome = { ...order, operation, ref: `ref ${order.key}`, status: fails ? "failed" : "succeeded" };
+      const outcome = {
+        ...order,
+        operation,
+        ref: `ref ${order.key}`,
+        status: fails ? "failed" : "succeeded",
+      };
       outcomes.set(order.key, outcome);
       return outcome;
     });
@@ -41,7 +46,9 @@ export function unreliableGateway() {
     lookup: faulty("lookup", (key) => outcomes.get(key) ?? null),
     /** The money that really moved for one booking, as `[operation, amount]`. */
     moved: (bookingId) =>
-      [...outcomes.values()].filter(({ key, status }) => key.startsWith(bookingId) && status === "succeeded").map(({ operation, amount }) => [operation, amount]),
+      [...outcomes.values()]
+        .filter(({ key, status }) => key.startsWith(bookingId) && status === "succeeded")
+        .map(({ operation, amount }) => [operation, amount]),
   };
   return gateway;
 }
