@@ -2,8 +2,8 @@ import { useMemo } from "react";
 import { colors } from "../constants/tokens";
 import { useActingFor } from "./useActingFor";
 
-// Stepping by the golden angle keeps any number of hues far apart. The first is the accent's.
-const hueAt = (index) => Math.round(160 + index * 137.5) % 360;
+// Steps of the golden ratio keep any number of hues far apart. Reds are left for clashes.
+const hueAt = (index) => 25 + Math.round(295 * ((0.46 + index * 0.618) % 1));
 
 /** Gives an act's colour. Ids sort by age, so a new act leaves the others' colours alone. */
 export function useActColors() {

@@ -9,13 +9,11 @@ import { bookings } from "../bookings/tables.js";
 import { gigs } from "../gigs/tables.js";
 import { offerIsLive } from "../offers/conditions.js";
 import { offers } from "../offers/tables.js";
-import { scopedStatement } from "../roster/scopedStatement.js";
+import { statement } from "../platform/statements.js";
 import { mayActFor } from "../talent/authority.js";
 import { talents } from "../talent/tables.js";
 
 const MAX_ENTRIES = 5000;
-
-const [from, to, now] = ["from", "to", "now"].map((name) => sql`${sql.placeholder(name)}`);
 
 const NOTHING = sql`null`;
 
@@ -37,15 +35,15 @@ const columnsOf = (source, record, event, startAt) => ({
   endAt: event.endAt ?? NOTHING,
 });
 
-const readEntries = scopedStatement("calendar", (db, { user, talentId }) => {
+const readEntries = statement((ctx, { talentId, from, to }) => {
   function entriesOf(source, { record, event = record, startAt, where }) {
-    const query = db
+    const query = ctx.db
       .select(columnsOf(source, record, event, startAt))
       .from(record)
       .innerJoin(talents, eq(talents.id, record.talentId));
     return (event === record ? query : query.innerJoin(event, eq(event.id, record.gigId))).where(
       and(
-        mayActFor(user, record.talentId),
+        mayActFor(ctx.user, record.talentId),
         talentId && eq(record.talentId, talentId),
         sql`${event.lastDay} >= ${from} and ${event.firstDay} <= ${to}`,
         where,
@@ -61,13 +59,13 @@ const readEntries = scopedStatement("calendar", (db, { user, talentId }) => {
     entriesOf("offer", {
       record: offers,
       startAt: offers.eventDate,
-      where: offerIsLive({ clock: { now: () => now } }),
+      where: offerIsLive(ctx),
     }),
     entriesOf("bid", {
       record: bids,
       event: gigs,
       startAt: gigs.startAt,
-      where: sql`${bids.status} = 'pending' and ${gigs.startAt} > ${now}`,
+      where: sql`${bids.status} = 'pending' and ${gigs.startAt} > ${ctx.clock.now()}`,
     }),
     entriesOf("block", { record: blockedDays }),
   )
@@ -87,7 +85,6 @@ export async function listEntries(ctx, { talentId, from, to }) {
     talentId,
     from: addDays(from, -1),
     to: addDays(to, 1),
-    now: ctx.clock.now().toISOString(),
   });
   const clashing = findClashes(rows);
   return {

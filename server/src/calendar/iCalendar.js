@@ -31,7 +31,7 @@ function eventOf({ t, clock }, entry) {
 export async function writeFeed(ctx, { talentId, stageName }) {
   const today = toVenueTime(ctx.clock.now(), "UTC").date;
   const { items } = await listEntries(ctx, {
-    talentId,
+    talentId: talentId ?? undefined,
     from: addDays(today, -DAYS_BACK),
     to: addDays(today, DAYS_AHEAD),
   });

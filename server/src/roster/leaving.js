@@ -1,7 +1,8 @@
 import { and, eq } from "drizzle-orm";
+import { quotesLeaver } from "../notifications/quoting.js";
 import { linkIsActive, mayActFor } from "../talent/authority.js";
 import { ENDED, endLink } from "./ending.js";
-import { rosterLinks } from "./tables.js";
+import { actActivity, rosterLinks } from "./tables.js";
 
 export default {
   async close(ctx, { userId }) {
@@ -15,4 +16,6 @@ export default {
       .where(and(linkIsActive, mayActFor(ctx.user, rosterLinks.talentId)));
     for (const { talentId } of links) await endLink(ctx, talentId);
   },
+
+  erase: (ctx, leaver) => ctx.db.delete(actActivity).where(quotesLeaver(actActivity, leaver)),
 };

@@ -7,6 +7,7 @@ import { announce } from "../notifications/notify.js";
 import { counterLeftBehind, offerIsLive } from "../offers/conditions.js";
 import { offers } from "../offers/tables.js";
 import { found } from "../platform/errors.js";
+import { statement } from "../platform/statements.js";
 import { isActiveLinkOf } from "./links.js";
 import { keptCommitments, rosterLinks } from "./tables.js";
 
@@ -69,8 +70,10 @@ const leftCounters = (ctx) =>
 /** For an act's owner: the bids and counters that former representatives left pending. */
 export const selectLeftPending = (ctx) => leftBids(ctx).unionAll(leftCounters(ctx));
 
+export const listLeftPending = statement(selectLeftPending);
+
 export async function keepLeftPending(ctx, id) {
-  found((await selectLeftPending(ctx)).find((item) => item.id === id));
+  found((await listLeftPending(ctx)).find((item) => item.id === id));
   await ctx.db.insert(keptCommitments).values({ subjectId: id }).onConflictDoNothing();
   await announce(ctx);
 }

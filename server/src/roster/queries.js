@@ -1,12 +1,15 @@
 import { toPercent } from "@talent-booking/domain/money";
 import { id } from "@talent-booking/domain/schemas/fields";
-import { and, eq, getTableColumns, gt, ne, or, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, gt, or, sql } from "drizzle-orm";
 import * as z from "zod";
 import { bookingGroups } from "../bookings/lists.js";
 import { bookings } from "../bookings/tables.js";
 import { payoutAccountIdOf } from "../payments/accounts.js";
 import { payouts, transfers } from "../payments/tables.js";
+import { isOneOf } from "../platform/columns.js";
+import { found } from "../platform/errors.js";
 import { pageOf, readCursor } from "../platform/paging.js";
+import { firstRow, statement } from "../platform/statements.js";
 import { containsText } from "../platform/textSearch.js";
 import { linkIsActive, requireAct } from "../talent/authority.js";
 import { talents } from "../talent/tables.js";
@@ -61,40 +64,50 @@ function presentLink(ctx, link) {
   };
 }
 
-const readOne = async (ctx, where) => presentLink(ctx, (await selectLinks(ctx).where(where))[0]);
+const linkById = firstRow((ctx, { id }) => selectLinks(ctx).where(eq(rosterLinks.id, id)));
+
+const linkOfAct = firstRow((ctx, { talentId }) => selectLinks(ctx).where(isActiveLinkOf(talentId)));
 
 /** The answer to a command that has just been allowed to change this link. */
-export const readLink = (ctx, link) => readOne(ctx, eq(rosterLinks.id, link.id));
+export const readLink = async (ctx, { id }) => presentLink(ctx, await linkById(ctx, { id }));
 
 export async function getLink(ctx, talentId) {
   await requireAct(ctx, talentId);
-  return readOne(ctx, isActiveLinkOf(talentId));
+  return presentLink(ctx, found(await linkOfAct(ctx, { talentId })));
 }
+
+const SEARCHED = [
+  talents.stageName,
+  talents.city,
+  sql`array_to_string(${talents.categories}, ' ')`,
+  rosterLinks.label,
+  rosterLinks.code,
+];
+
+const searchRoster = (ctx, { q, lastKey, lastId, rows }) =>
+  selectLinks(ctx)
+    .where(
+      and(
+        eq(rosterLinks.repUserId, ctx.user.id),
+        isOneOf(rosterLinks.status, ["active", "invited"]),
+        or(linkIsActive, gt(rosterLinks.codeExpiresAt, ctx.clock.now())),
+        containsText(q, SEARCHED),
+        lastId && sql`(${sortKey}, ${rosterLinks.id}) > (${lastKey}, ${lastId})`,
+      ),
+    )
+    .orderBy(sortKey, rosterLinks.id)
+    .limit(rows);
+
+// A search has a condition for each word, so only the plain list can be prepared.
+const wholeRoster = statement(searchRoster);
 
 const positionSchema = z.tuple([z.string().regex(/^[^\0]+$/), id]);
 
 export async function listRoster(ctx, { q, cursor, limit }) {
-  const last = readCursor(cursor, positionSchema);
-  const rows = await selectLinks(ctx)
-    .where(
-      and(
-        eq(rosterLinks.repUserId, ctx.user.id),
-        ne(rosterLinks.status, "removed"),
-        or(linkIsActive, gt(rosterLinks.codeExpiresAt, ctx.clock.now())),
-        containsText(q, [
-          talents.stageName,
-          talents.city,
-          sql`array_to_string(${talents.categories}, ' ')`,
-          rosterLinks.label,
-          rosterLinks.code,
-        ]),
-        last && sql`(${sortKey}, ${rosterLinks.id}) > (${last[0]}, ${last[1]})`,
-      ),
-    )
-    .orderBy(sortKey, rosterLinks.id)
-    .limit(limit + 1);
+  const [lastKey, lastId] = readCursor(cursor, positionSchema) ?? [];
+  const page = { lastKey, lastId, rows: limit + 1 };
   return pageOf(
-    rows,
+    await (q ? searchRoster(ctx, { q, ...page }) : wholeRoster(ctx, page)),
     limit,
     (row) => [row.sortKey, row.id],
     (row) => presentLink(ctx, row),

@@ -8,16 +8,15 @@ import { publicNameOf } from "../accounts/users.js";
 import { bookings } from "../bookings/tables.js";
 import { payouts, transfers } from "../payments/tables.js";
 import { pageOf, readCursor } from "../platform/paging.js";
+import { statement } from "../platform/statements.js";
 import { mayActFor } from "../talent/authority.js";
 import { talents } from "../talent/tables.js";
 import { isInEscrow, onStatementOf } from "./scope.js";
 
 const lineDate = sql`coalesce(${payouts.createdAt}, ${bookings.performanceAt})`;
 
-/** The bookings settled in the period and those in escrow now, latest first. */
-export function selectLines(ctx, { talentId, ...period }, after) {
-  const { months, endsAt } = monthsOf(period);
-  const isInPeriod = and(gte(payouts.createdAt, months[0].startsAt), lt(payouts.createdAt, endsAt));
+const readLines = statement((ctx, { talentId, currency, startsAt, endsAt, lastDate, lastId, rows }) => {
+  const isInPeriod = and(gte(payouts.createdAt, startsAt), lt(payouts.createdAt, endsAt));
   return ctx.db
     .select({
       id: bookings.id,
@@ -43,16 +42,27 @@ export function selectLines(ctx, { talentId, ...period }, after) {
     .leftJoin(payouts, eq(payouts.bookingId, bookings.id))
     .leftJoin(transfers, and(eq(transfers.bookingId, bookings.id), eq(transfers.share, "net")))
     .where(
-      and(onStatementOf({ user: ctx.user, talentId }, bookings), or(isInEscrow, isInPeriod), after),
+      and(
+        onStatementOf(ctx.user, talentId, bookings),
+        or(isInEscrow, isInPeriod),
+        currency && eq(bookings.currency, currency),
+        lastId && sql`(${lineDate}, ${bookings.id}) < (${lastDate}, ${lastId})`,
+      ),
     )
-    .orderBy(desc(lineDate), desc(bookings.id));
+    .orderBy(desc(lineDate), desc(bookings.id))
+    .limit(rows);
+});
+
+/** The bookings settled in the period and those in escrow now, latest first. */
+export function findLines(ctx, { from, to, timeZone, ...filters }) {
+  const { months, endsAt } = monthsOf({ from, to, timeZone });
+  return readLines(ctx, { ...filters, startsAt: months[0].startsAt, endsAt });
 }
 
 export async function listLines(ctx, { cursor, limit, ...query }) {
-  const last = readCursor(cursor, z.tuple([instant, id]));
-  const after = last && sql`(${lineDate}, ${bookings.id}) < (${new Date(last[0])}, ${last[1]})`;
+  const [lastDate, lastId] = readCursor(cursor, z.tuple([instant, id])) ?? [];
   return pageOf(
-    await selectLines(ctx, query, after).limit(limit + 1),
+    await findLines(ctx, { ...query, lastDate: lastDate && new Date(lastDate), lastId, rows: limit + 1 }),
     limit,
     (line) => [line.settledAt ?? line.performanceAt, line.id],
     (line) => ({ ...line, commissionPct: toPercent(line.commissionBp) }),

@@ -1,6 +1,6 @@
 import { isTimeZone } from "@talent-booking/domain/periods";
 import { withProblem } from "@talent-booking/domain/problems";
-import { id, text } from "@talent-booking/domain/schemas/fields";
+import { currency, id, text } from "@talent-booking/domain/schemas/fields";
 import { statementPeriodSchema } from "@talent-booking/domain/schemas/periods";
 import * as z from "zod";
 import { TALENT_SIDE } from "../accounts/guard.js";
@@ -75,7 +75,7 @@ export default function statementRoutes(app) {
     config,
     schema: {
       summary: "The bookings behind a statement, latest first",
-      querystring: statementQuery.safeExtend(pageQuery.shape),
+      querystring: statementQuery.safeExtend({ ...pageQuery.shape, currency: currency.optional() }),
       response: ok(pageShape(lineShape)),
     },
     handler: ({ ctx, query }) => listLines(ctx, query),

@@ -1,7 +1,7 @@
 import { amountToText, toPercent } from "@talent-booking/domain/money";
 import { toVenueTime } from "@talent-booking/domain/time";
 import { Refusal } from "../platform/errors.js";
-import { selectLines } from "./lines.js";
+import { findLines } from "./lines.js";
 
 const MAX_LINES = 50_000;
 
@@ -26,7 +26,7 @@ const COLUMNS = {
 
 /** The statement's lines as rows of cells, under a header. */
 export async function statementRows(ctx, query) {
-  const lines = await selectLines(ctx, query).limit(MAX_LINES + 1);
+  const lines = await findLines(ctx, { ...query, rows: MAX_LINES + 1 });
   if (lines.length > MAX_LINES) throw new Refusal(413, "statement_too_long", { max: MAX_LINES });
   const settings = { t: ctx.t, timeZone: query.timeZone };
   return [

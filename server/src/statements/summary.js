@@ -2,28 +2,27 @@ import { monthsOf } from "@talent-booking/domain/periods";
 import { and, eq, sql } from "drizzle-orm";
 import { bookings } from "../bookings/tables.js";
 import { payouts } from "../payments/tables.js";
-import { scopedStatement } from "../roster/scopedStatement.js";
+import { statement } from "../platform/statements.js";
 import { talents } from "../talent/tables.js";
 import { isInEscrow, onStatementOf } from "./scope.js";
 
 const NO_EARNINGS = { count: 0, gross: 0, commission: 0, net: 0 };
-
-const monthStarts = sql`${sql.placeholder("monthStarts")}::timestamptz[]`;
 
 const sumOf = (name) => sql`sum(${sql.identifier(name)})::float8 as ${sql.identifier(name)}`;
 
 const figure = (name) => sql`totals.${sql.identifier(name)}`;
 
 /** For each currency, a row for its total, each act and each month. Months are numbered from 1. */
-const readTotals = scopedStatement("statement", (db, scope) => {
-  const isInPeriod = sql`${payouts.createdAt} >= (${monthStarts})[1] and ${payouts.createdAt} < ${sql.placeholder("endsAt")}`;
+const readTotals = statement(({ db, user }, { talentId, starts, endsAt }) => {
+  const monthStarts = sql`${starts}::timestamptz[]`;
+  const isInPeriod = sql`${payouts.createdAt} >= (${monthStarts})[1] and ${payouts.createdAt} < ${endsAt}`;
   const lines = sql`
     select ${payouts.currency}, ${payouts.talentId}, width_bucket(${payouts.createdAt}, ${monthStarts}) as month,
       1 as count, ${payouts.gross}, ${payouts.commission}, ${payouts.net}, 0 as held
-    from ${payouts} where ${and(onStatementOf(scope, payouts), isInPeriod)}
+    from ${payouts} where ${and(onStatementOf(user, talentId, payouts), isInPeriod)}
     union all
     select ${bookings.currency}, ${bookings.talentId}, null, 0, 0, 0, 0, ${bookings.fee}
-    from ${bookings} where ${and(onStatementOf(scope, bookings), isInEscrow)}`;
+    from ${bookings} where ${and(onStatementOf(user, talentId, bookings), isInEscrow)}`;
   const sums = sql.join([...Object.keys(NO_EARNINGS), "held"].map(sumOf), sql`, `);
   return db
     .select({
@@ -52,7 +51,7 @@ export async function getStatement(ctx, { talentId, ...period }) {
   const { months, endsAt } = monthsOf(period);
   const rows = await readTotals(ctx, {
     talentId,
-    monthStarts: `{${months.map(({ startsAt }) => startsAt.toISOString())}}`,
+    starts: `{${months.map(({ startsAt }) => startsAt.toISOString())}}`,
     endsAt: endsAt.toISOString(),
   });
   const currencies = rows

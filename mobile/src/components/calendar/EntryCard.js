@@ -1,3 +1,5 @@
+import Clock from "lucide-react-native/icons/clock";
+import MapPin from "lucide-react-native/icons/map-pin";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useFormat } from "../../hooks/useFormat";
@@ -25,7 +27,8 @@ export default function EntryCard({ entry, color }) {
       testID="calendar-entry"
       left={<EntryMark kind={kind} color={color} size={14} />}
       title={entry.title ?? t("notAvailable")}
-      subtitle={[stageName, when, entry.city].filter(Boolean).join(" · ")}
+      subtitle={stageName}
+ facts={[{ icon: Clock, text: when }, { icon: MapPin, text: entry.city }]}
       right={
         <Column gap={4} style={styles.tags}>
           {kind === "confirmed" ? (

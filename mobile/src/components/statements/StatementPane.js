@@ -37,16 +37,17 @@ export default function StatementPane({ talentId = null, firstPeriod, ...frame }
   const [currency, setCurrency] = useState(null);
   const params = { ...period, talentId, timeZone: deviceZone };
   const statement = useRecord(["statement", params], () => statementApi.get(params));
-  const lines = usePaged(
-    ["statement", "lines", params],
-    (cursor) => statementApi.lines({ ...params, cursor }),
-    { enabled: Boolean(talentId) },
-  );
   const download = useCommand(exportCsv);
 
   const currencies = statement.data?.currencies ?? [];
   const totals = currencies.find((each) => each.currency === currency) ?? currencies[0];
   const act = acts.find(({ id }) => id === talentId) ?? totals?.acts[0];
+  const lineParams = { ...params, currency: currencies.length > 1 ? totals.currency : null };
+  const lines = usePaged(
+    ["statement", "lines", lineParams],
+    (cursor) => statementApi.lines({ ...lineParams, cursor }),
+    { enabled: Boolean(talentId) },
+  );
 
   const header = (
     <>

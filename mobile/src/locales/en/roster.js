@@ -19,7 +19,7 @@ export default {
     withNeeds: "{{name}}, {{count}} waiting for you",
   },
   card: {
-    managed: "managed profile",
+    managed: "managed",
     upcoming: "Upcoming",
     earned: "Earned",
     fixPayout: "Fix payout",

@@ -19,7 +19,7 @@ export default {
     withNeeds: "{{name}}, {{count}} por atender",
   },
   card: {
-    managed: "perfil gestionado",
+    managed: "gestionado",
     upcoming: "Próximas",
     earned: "Ganado",
     fixPayout: "Revisar cobro",
