@@ -28,6 +28,8 @@ export const serve = (settings) =>
     server.jobs.start();
     console.log(`Talent Booking is running at ${address}`);
     await stopped;
+    // A connection that was busy just now would otherwise be kept alive, and the server with it.
+    setInterval(() => server.app.server.closeIdleConnections(), 50).unref();
     setTimeout(() => {
       console.error("Work was still under way, and resumes at the next start.");
       process.exit(1);

@@ -19,8 +19,8 @@ async function openInMemory() {
     return openEmbedded({ loadDataDir: new Blob([await readFile(template)]) });
   }
   const database = await openEmbedded();
-  await database.db.$client.exec("checkpoint");
-  const dump = await database.db.$client.dumpDataDir("none");
+  await database.db.execute("checkpoint");
+  const dump = await database.pglite.dumpDataDir("none");
   const draft = `${template}.${randomUUID()}`;
   await mkdir(CACHE, { recursive: true });
   await writeFile(draft, dump.stream());

@@ -1,7 +1,6 @@
-import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
-import { casing, migrations } from "./schema.js";
+import { handleOn, migrations } from "./schema.js";
 
 const MIGRATION_LOCK = 7_410_001;
 
@@ -12,8 +11,6 @@ const RUNTIME_TABLES = `
     key varchar(255) primary key, points integer not null default 0, expire bigint);
   create unlogged table if not exists runtime.socket_attachments (
     id bigserial primary key, created_at timestamptz default now(), payload bytea)`;
-
-pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 // A lost connection already fails the query that was using it, and the pool then opens another.
 const ignoreLostConnection = () => {};
@@ -37,7 +34,7 @@ async function migrateInTurn(pool) {
   const client = await pool.connect();
   try {
     await client.query("select pg_advisory_lock($1)", [MIGRATION_LOCK]);
-    await migrate(drizzle({ client }), migrations);
+    await migrate(handleOn(client), migrations);
     await client.query(RUNTIME_TABLES);
   } finally {
     // Ending the session also frees the lock.
@@ -52,7 +49,7 @@ function transactionsOn(pool) {
   return async (work, config) => {
     const client = await pool.connect();
     try {
-      if (!handles.has(client)) handles.set(client, drizzle({ client, casing }));
+      if (!handles.has(client)) handles.set(client, handleOn(client));
       return await handles.get(client).transaction(work, config);
     } finally {
       client.release();
@@ -68,7 +65,7 @@ export async function openPostgres(url, poolSize) {
     await pool.end();
     throw error;
   }
-  const db = drizzle({ client: pool, casing });
+  const db = handleOn(pool);
   db.transaction = transactionsOn(pool);
   return { db, engine: "postgres", pool, url, close: () => pool.end() };
 }

@@ -1,8 +1,12 @@
 import { createHash } from "node:crypto";
 import { fileURLToPath } from "node:url";
 import { readMigrationFiles } from "drizzle-orm/migrator";
+import { drizzle } from "drizzle-orm/node-postgres";
+import pg from "pg";
 
-export const casing = "snake_case";
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export const handleOn = (client) => drizzle({ client, casing: "snake_case" });
 
 export const migrations = {
   migrationsFolder: fileURLToPath(new URL("../../../migrations", import.meta.url)),
