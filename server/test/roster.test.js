@@ -5,7 +5,7 @@ import { assertHas, assertRefused, statusesOf } from "./support/assertions.js";
 import { TEST_NUMBERS } from "./support/marketplace.js";
 import { useMarketplace } from "./support/useMarketplace.js";
 
-const market = await useMarketplace();
+const market = await useMarketplace({ env: { RATE_LIMITS: "on" } });
 
 const invite = async (agent, commissionPct = 15) =>
   (await agent.post("/roster/invites", { commissionPct })).inviteCode;
@@ -106,6 +106,15 @@ describe("an invitation", () => {
       await statusesOf([first, second].map((talent) => talent.attempt.post(shared))),
       [200, 404],
     );
+  });
+
+  it("cannot be guessed at: twenty wrong codes shut out even the right one", async () => {
+    const [agent, guesser] = [await market.representative(), await market.talent()];
+    for (let guess = 0; guess < 20; guess += 1)
+      await assertRefused(guesser.attempt.get("/roster/invites/2222-2222"), 404);
+    const path = acceptPath(await invite(agent));
+    await assertRefused(guesser.attempt.post(path), 429);
+    assert.equal((await (await market.talent()).post(path)).status, "active");
   });
 
   it("tells those who cannot use it why", async () => {
