@@ -1,18 +1,17 @@
 import { and, eq } from "drizzle-orm";
 import { announce } from "../notifications/notify.js";
 import { conflict } from "../platform/errors.js";
+import { statement } from "../platform/statements.js";
 import { getProfile } from "../talent/queries.js";
 import { favourites } from "./tables.js";
 
 const MAX_FAVOURITES = 1000;
 
-export async function listFavourites(ctx) {
-  const rows = await ctx.db
-    .select({ id: favourites.talentId })
-    .from(favourites)
-    .where(eq(favourites.userId, ctx.user.id));
-  return { items: rows, nextCursor: null };
-}
+const favouriteIds = statement(({ db, user }) =>
+  db.select({ id: favourites.talentId }).from(favourites).where(eq(favourites.userId, user.id)),
+);
+
+export const listFavourites = async (ctx) => ({ items: await favouriteIds(ctx), nextCursor: null });
 
 export async function addFavourite(ctx, talentId) {
   await getProfile(ctx, talentId);

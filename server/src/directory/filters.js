@@ -54,18 +54,20 @@ function prefixQuery(text = "") {
     .join(" & ");
 }
 
-export function filterValues(ctx, { q, genre, cityId, currency = null, favourites, ...plain }) {
+export function filterValues(ctx, { q, genre, category, cityId, date, maxFee, ...query }) {
   const nameWords = prefixQuery(q);
   const place = cityId ? requireCity(cityId) : undefined;
   return {
-    ...plain,
-    currency,
+    category,
+    date,
+    maxFee,
+    currency: query.currency ?? null,
     nameWords,
     // A name such as "!!!" has no words to look up.
     nameSigns: q && !nameWords ? q : undefined,
     genreWords: prefixQuery(genre),
     lat: place?.lat,
     lng: place?.lng,
-    userId: favourites ? ctx.user.id : undefined,
+    userId: query.favourites ? ctx.user.id : undefined,
   };
 }

@@ -1,8 +1,9 @@
 import { id } from "@talent-booking/domain/schemas/fields";
 import { and, desc, sql } from "drizzle-orm";
 import * as z from "zod";
-import { prepared } from "../platform/context.js";
+import { given } from "../discover/statementInput.js";
 import { pageOf, readCursor } from "../platform/paging.js";
+import { statement } from "../platform/statements.js";
 import { actSummary } from "../talent/queries.js";
 import { talents } from "../talent/tables.js";
 import { FILTERS, filterValues } from "./filters.js";
@@ -28,20 +29,18 @@ const listingColumns = {
   published,
 };
 
-const conditionsOf = (names, ...parts) =>
-  names.flatMap((name) => parts.map((part) => FILTERS[name][part]));
+const conditionsOf = (values, ...parts) =>
+  Object.keys(FILTERS)
+    .filter((name) => values[name])
+    .flatMap((name) => parts.map((part) => FILTERS[name][part]));
 
-const actsInOrder = (db, conditions) =>
+const afterCursor = sql`(${talents.performedCount}, ${talents.id}) < (${given("afterCount", "int")}, ${given("afterId", "uuid")})`;
+
+const actsInOrder = (db, conditions = []) =>
   db
     .select()
     .from(talents)
-    .where(
-      and(
-        sql`${published}`,
-        sql`(${talents.performedCount}, ${talents.id}) < (${sql.placeholder("afterCount")}::int, ${sql.placeholder("afterId")}::uuid)`,
-        ...conditions,
-      ),
-    )
+    .where(and(sql`${published}`, afterCursor, ...conditions))
     .orderBy(...order);
 
 const pageFrom = (db, acts, conditions) =>
@@ -50,34 +49,26 @@ const pageFrom = (db, acts, conditions) =>
     .from(acts.as("talents"))
     .where(and(...conditions))
     .orderBy(...order)
-    .limit(sql.placeholder("pageSize"));
+    .limit(given("pageSize", "int"));
 
-const STRATEGIES = {
-  leading: (db, names) =>
-    pageFrom(db, actsInOrder(db, []).limit(LEADING_ACTS), conditionsOf(names, "indexed", "costly")),
-  // The offset keeps the costly checks outside, where they stop once the page is full.
-  indexed: (db, names) =>
-    pageFrom(
-      db,
-      actsInOrder(db, conditionsOf(names, "indexed", "prefilter")).offset(sql`0`),
-      conditionsOf(names, "costly"),
-    ),
-};
+const amongLeadingActs = statement(({ db }, values) =>
+  pageFrom(db, actsInOrder(db).limit(LEADING_ACTS), conditionsOf(values, "indexed", "costly")),
+);
 
-function fetchPage(ctx, strategy, names, values) {
-  const combination = Object.keys(FILTERS).map((name) => Number(names.includes(name)));
-  const build = (db) => STRATEGIES[strategy](db, names);
-  return prepared(`directory_${strategy}_${combination.join("")}`, build)(ctx, values);
-}
+// The offset keeps the costly checks outside, where they stop once the page is full.
+const throughIndexes = statement(({ db }, values) =>
+  pageFrom(
+    db,
+    actsInOrder(db, conditionsOf(values, "indexed", "prefilter")).offset(sql`0`),
+    conditionsOf(values, "costly"),
+  ),
+);
 
 /** Published acts, those with the most performances first, then the newest. */
 export async function searchDirectory(ctx, { cursor, limit, ...query }) {
   const [afterCount, afterId] = readCursor(cursor, position) ?? START;
-  const wanted = filterValues(ctx, query);
-  const names = Object.keys(FILTERS).filter((name) => wanted[name] !== undefined);
-  const values = { ...wanted, afterCount, afterId, pageSize: limit + 1 };
-
-  let acts = query.favourites ? [] : await fetchPage(ctx, "leading", names, values);
-  if (acts.length <= limit) acts = await fetchPage(ctx, "indexed", names, values);
+  const values = { ...filterValues(ctx, query), afterCount, afterId, pageSize: limit + 1 };
+  let acts = query.favourites ? [] : await amongLeadingActs(ctx, values);
+  if (acts.length <= limit) acts = await throughIndexes(ctx, values);
   return pageOf(acts, limit, (act) => [act.performedCount, act.id]);
 }

@@ -19,7 +19,7 @@ export const offerAwaitsUser = (ctx) =>
 
 /** For an act's owner: the counter was made by a representative that the act no longer has. */
 export function counterLeftBehind(user) {
-  if (user.role !== "talent") return sql`false`;
+  if (user?.role !== "talent") return sql`false`;
   const stillRepresents = sql`exists (select from ${rosterLinks} where ${rosterLinks.talentId} = ${offers.talentId} and ${rosterLinks.repUserId} = ${offers.counteredByUserId} and ${linkIsActive})`;
   return sql`(${offers.status} = 'countered' and ${offers.counteredByUserId} <> ${user.id} and not ${stillRepresents})`;
 }

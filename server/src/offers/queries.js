@@ -12,6 +12,7 @@ import { publicNameOf } from "../accounts/users.js";
 import { availabilityOn, overlapsBooking, overlapWarnings } from "../availability/labels.js";
 import { found } from "../platform/errors.js";
 import { pageOf, readCursor } from "../platform/paging.js";
+import { firstRow, statement } from "../platform/statements.js";
 import { rosterLinks } from "../roster/tables.js";
 import { activeLink, isPartyTo, sideOf } from "../talent/authority.js";
 import { actSummary } from "../talent/queries.js";
@@ -69,10 +70,9 @@ function presentOffer(ctx, { home, currentBp, availability, overlaps, ...row }) 
   };
 }
 
-export async function getOffer(ctx, offerId) {
-  const [row] = await selectOffers(ctx, eq(offers.id, offerId));
-  return presentOffer(ctx, found(row));
-}
+const offerById = firstRow((ctx, { id }) => selectOffers(ctx, eq(offers.id, id)));
+
+export const getOffer = async (ctx, id) => presentOffer(ctx, found(await offerById(ctx, { id })));
 
 function filtersOf({ talentId, gigId, countered }) {
   const hasCounter = countered ? isNotNull : isNull;
@@ -86,45 +86,46 @@ function filtersOf({ talentId, gigId, countered }) {
 // A position among the live offers has an expiry; one among the ended ones has not.
 const position = z.object({ id: idSchema, expiresAt: instant.optional() });
 
-function selectLive(ctx, filters, last) {
-  const after =
-    last && sql`(${offers.expiresAt}, ${offers.id}) > (${new Date(last.expiresAt)}, ${last.id})`;
-  return selectOffers(ctx, and(filters, offerIsLive(ctx), after)).orderBy(
-    offers.expiresAt,
-    offers.id,
-  );
-}
+const liveOffers = statement((ctx, { lastId, lastExpiry, rows, ...filters }) => {
+  const after = lastId && sql`(${offers.expiresAt}, ${offers.id}) > (${lastExpiry}, ${lastId})`;
+  return selectOffers(ctx, and(filtersOf(filters), offerIsLive(ctx), after))
+    .orderBy(offers.expiresAt, offers.id)
+    .limit(rows);
+});
 
-const selectEnded = (ctx, filters, last) =>
-  selectOffers(ctx, and(filters, not(offerIsLive(ctx)), last && lt(offers.id, last.id))).orderBy(
-    desc(offers.id),
-  );
+const endedOffers = statement((ctx, { lastId, rows, ...filters }) =>
+  selectOffers(ctx, and(filtersOf(filters), not(offerIsLive(ctx)), lastId && lt(offers.id, lastId)))
+    .orderBy(desc(offers.id))
+    .limit(rows),
+);
 
 /** Live offers, the soonest to expire first; then ended ones, newest first. */
-export async function listOffers(ctx, { cursor, limit, ...query }) {
-  const last = readCursor(cursor, position);
-  const filters = filtersOf(query);
-  const lastEnded = last?.expiresAt ? undefined : last;
+export async function listOffers(ctx, { cursor, limit, ...filters }) {
+  const { id: lastId, expiresAt: lastExpiry } = readCursor(cursor, position) ?? {};
+  const isPastLive = lastId && !lastExpiry;
   // One reading of the clock, so that no offer is in both parts.
   const now = ctx.clock.now();
   const frozen = { ...ctx, clock: { now: () => now } };
 
-  const rows = lastEnded ? [] : await selectLive(frozen, filters, last).limit(limit + 1);
-  if (rows.length <= limit)
-    rows.push(...(await selectEnded(frozen, filters, lastEnded).limit(limit + 1 - rows.length)));
+  const live = isPastLive
+    ? []
+    : await liveOffers(frozen, { ...filters, lastId, lastExpiry, rows: limit + 1 });
+  const rows = limit + 1 - live.length;
+  const ended =
+    rows > 0 ? await endedOffers(frozen, { ...filters, rows, ...(isPastLive && { lastId }) }) : [];
   return pageOf(
-    rows.map((row) => presentOffer(frozen, row)),
+    [...live, ...ended].map((row) => presentOffer(frozen, row)),
     limit,
     ({ id, turn, expiresAt }) => ({ id, ...(turn && { expiresAt }) }),
   );
 }
 
-export async function countLiveOffers(ctx, query) {
-  const countOf = (status) =>
-    sql`count(*) filter (where ${offers.status} = ${status})`.mapWith(Number);
-  const [counts] = await ctx.db
+const countOf = (status) =>
+  sql`count(*) filter (where ${offers.status} = ${status})`.mapWith(Number);
+
+export const countLiveOffers = firstRow((ctx, filters) =>
+  ctx.db
     .select({ sent: countOf("sent"), countered: countOf("countered") })
     .from(offers)
-    .where(and(isPartyTo(ctx.user, offers), offerIsLive(ctx), filtersOf(query)));
-  return counts;
-}
+    .where(and(isPartyTo(ctx.user, offers), offerIsLive(ctx), filtersOf(filters))),
+);

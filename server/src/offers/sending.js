@@ -7,6 +7,7 @@ import { notify } from "../notifications/notify.js";
 import { newId } from "../platform/columns.js";
 import { transact } from "../platform/context.js";
 import { conflict, found, invalidField } from "../platform/errors.js";
+import { firstRow, insertInto } from "../platform/statements.js";
 import { talents } from "../talent/tables.js";
 import { offerNotice } from "./notices.js";
 import { offers } from "./tables.js";
@@ -23,12 +24,18 @@ async function lockGigWithRoom(ctx, { gigId, talentId, currency }) {
   return gig;
 }
 
-async function lockPublishedAct(ctx, talentId) {
-  const [act] = await ctx.db
+const lockedAct = firstRow(({ db }, { talentId }) =>
+  db
     .select({ stageName: talents.stageName, published: talents.published })
     .from(talents)
     .where(eq(talents.id, talentId))
-    .for("share");
+    .for("share"),
+);
+
+const insertOffer = insertInto(offers);
+
+async function lockPublishedAct(ctx, talentId) {
+  const act = await lockedAct(ctx, { talentId });
   if (!found(act).published) throw conflict("takes_no_offers");
   return act;
 }
@@ -48,19 +55,16 @@ export function sendOffer(ctx, input) {
       title: input.title || gig?.title || input.venueName,
     };
     const gigPosition = gig?.cityId === input.cityId && { lat: gig.lat, lng: gig.lng };
-    const [offer] = await ctx.db
-      .insert(offers)
-      .values({
-        id,
-        ...input,
-        ...about,
-        ...eventOf(eventDate, { ...input, ...gigPosition }),
-        eventDate,
-        expiresAt,
-        threadId: await openThread(ctx, { ...about, subject: { type: "offer", id } }),
-        createdAt: ctx.clock.now(),
-      })
-      .returning();
+    const offer = await insertOffer(ctx, {
+      id,
+      ...input,
+      ...about,
+      ...eventOf(eventDate, { ...input, ...gigPosition }),
+      eventDate,
+      expiresAt,
+      threadId: await openThread(ctx, { ...about, subject: { type: "offer", id } }),
+      createdAt: ctx.clock.now(),
+    });
     await scheduleOfferTimer(ctx, offer);
     await notify(ctx, offerNotice({ ...offer, stageName }, "sent"));
     return id;

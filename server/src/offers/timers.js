@@ -1,12 +1,10 @@
-import { offerAt, reminderTime, turnOf } from "@talent-booking/domain/states/offer";
-import { eq } from "drizzle-orm";
+import { reminderTime, turnOf } from "@talent-booking/domain/states/offer";
 import { notify } from "../notifications/notify.js";
 import { transact } from "../platform/context.js";
 import { schedule } from "../platform/jobs.js";
 import { expireOfferIfDue } from "./ending.js";
 import { offerNotice } from "./notices.js";
 import { lockOffer } from "./state.js";
-import { offers } from "./tables.js";
 
 export const scheduleOfferTimer = (ctx, offer) =>
   schedule(ctx, { kind: "offers.timer", subjectId: offer.id, runAt: reminderTime(offer) });
@@ -14,7 +12,7 @@ export const scheduleOfferTimer = (ctx, offer) =>
 /** Reminds the side whose turn it is, then comes back to expire the offer. */
 export function runOfferTimer(ctx, id) {
   return transact(ctx, async (ctx) => {
-    const offer = offerAt(await lockOffer(ctx, eq(offers.id, id)), ctx.clock.now());
+    const offer = await lockOffer(ctx, id);
     const turn = turnOf(offer);
     if (!turn) return expireOfferIfDue(ctx, id);
     if (ctx.clock.now() < reminderTime(offer)) return reminderTime(offer);

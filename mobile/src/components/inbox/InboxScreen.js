@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useActingFor } from "../../hooks/useActingFor";
 import { useRecord } from "../../hooks/useRecord";
+import { useScopeName } from "../../hooks/useScopeName";
 import { offerApi } from "../../services/offerApi";
 import MyBidsList from "../bids/MyBidsList";
 import { Screen, SubTabs } from "../ui";
@@ -12,7 +13,8 @@ const LISTS = { offers: ReceivedOffersList, bids: MyBidsList, counters: Counters
 
 export default function InboxScreen() {
   const { t } = useTranslation("inbox");
-  const { talentId, act } = useActingFor();
+  const { talentId } = useActingFor();
+  const scopeName = useScopeName();
   const { tab: wanted } = useLocalSearchParams();
   const tab = Object.keys(LISTS).includes(wanted) ? wanted : "offers";
   const { data: live } = useRecord(["offerCounts", talentId], () => offerApi.counts({ talentId }));
@@ -22,7 +24,7 @@ export default function InboxScreen() {
   return (
     <Screen
       title={t("common:places.inbox")}
-      subtitle={talentId ? act?.stageName : t("common:allTalent")}
+      subtitle={scopeName}
       scroll={false}
       top={
         <SubTabs
