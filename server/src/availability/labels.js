@@ -5,12 +5,13 @@ import { bookings } from "../bookings/tables.js";
 import { isOneOf } from "../platform/columns.js";
 import { blockedDays } from "./tables.js";
 
-// Arguments here are columns or values alike.
+// Arguments here are columns or values alike. `offset 0` keeps each test a look-up by act, where
+// the planner might otherwise hash every act's days again for each gig.
 
 const secured = alias(bookings, "secured");
 
 const hasSecured = (talentId, condition) =>
-  sql`exists (select from ${bookings} as ${secured} where ${secured.talentId} = ${talentId} and ${isOneOf(secured.status, SECURED_STATUSES)} and ${condition})`;
+  sql`exists (select from ${bookings} as ${secured} where ${secured.talentId} = ${talentId} and ${isOneOf(secured.status, SECURED_STATUSES)} and ${condition} offset 0)`;
 
 const sharesDays = (table, { firstDay, lastDay }) =>
   sql`${table.lastDay} >= ${firstDay} and ${table.firstDay} <= ${lastDay}`;
@@ -19,7 +20,7 @@ const sharesDays = (table, { firstDay, lastDay }) =>
 export const availabilityOn = (talentId, days) =>
   sql`${sql`case
   when ${hasSecured(talentId, sharesDays(secured, days))} then 'booked'
-  when exists (select from ${blockedDays} where ${blockedDays.talentId} = ${talentId} and ${sharesDays(blockedDays, days)}) then 'blocked'
+  when exists (select from ${blockedDays} where ${blockedDays.talentId} = ${talentId} and ${sharesDays(blockedDays, days)} offset 0) then 'blocked'
   else 'free' end`}`;
 
 /** Whether a paid booking overlaps these times. One that ends as the other starts does not. */

@@ -1,4 +1,4 @@
-import { and, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { availabilityOn } from "../availability/labels.js";
 import { gigs } from "../gigs/tables.js";
 import { folded } from "../platform/textSearch.js";
@@ -8,14 +8,19 @@ import { act } from "./search.js";
 import { given } from "./statementInput.js";
 import { gigMarks } from "./tables.js";
 
-/** The conditions that the gig indexes answer by themselves. */
-export const isOnOffer = sql`${gigs.status} = 'open'
-  and ${gigs.bidDeadline} > ${given("now", "timestamptz")}
-  and ${gigs.budgetMax} >= ${given("minBudget", "bigint")}
+const isOpen = sql`${gigs.status} = 'open' and ${gigs.bidDeadline} > ${given("now", "timestamptz")}`;
+
+const isInBounds = sql`${gigs.budgetMax} >= ${given("minBudget", "bigint")}
   and ${gigs.lastDay} >= ${given("fromDay", "date")} and ${gigs.firstDay} <= ${given("toDay", "date")}
   and ${gigs.startAt} between ${given("fromInstant", "timestamptz")} and ${given("toInstant", "timestamptz")}`;
 
-export const isInCategory = sql`(${given("category", "text")} is null or ${gigs.category} = ${given("category", "text")})`;
+/** The conditions that the gig indexes answer by themselves. */
+export const isOnOffer = ({ bounded, byCategory }) =>
+  and(
+    isOpen,
+    bounded ? isInBounds : undefined,
+    byCategory ? eq(gigs.category, given("category", "text")) : undefined,
+  );
 
 export const isNotHidden = (gigId) => sql`${gigId} not in (select ${gigMarks.gigId} from ${gigMarks}
   where ${gigMarks.userId} = ${given("userId", "uuid")} and ${gigMarks.mark} = 'hidden')`;

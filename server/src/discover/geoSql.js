@@ -5,18 +5,21 @@ import { sql } from "drizzle-orm";
 
 export const constant = (number) => sql.raw(`${number}::float8`);
 
-// Counting from the south pole and the antimeridian rounds away angles so tiny that PostgreSQL
-// would refuse their squares as an underflow.
-const north = ({ lat }) => sql`radians(${lat}::float8 + 90)`;
-const east = ({ lng }) => sql`radians(${lng}::float8 + 180)`;
+/**
+ * A point's angles, and the radius of its `parallel`. Counting from the south pole and the antimeridian
+ * rounds away angles so tiny that PostgreSQL would refuse their squares as an underflow.
+ */
+export function anglesOf({ lat, lng }) {
+  const north = sql`radians(${lat}::float8 + 90)`;
+  return { north, east: sql`radians(${lng}::float8 + 180)`, parallel: sql`sin(${north})` };
+}
+
+export const arcKm = (from, to) => sql`(${constant(2 * EARTH_RADIUS_KM)} * asin(least(1, sqrt(
+  sin((${to.north} - ${from.north}) / 2) ^ 2
+  + ${from.parallel} * ${to.parallel} * sin((${to.east} - ${from.east}) / 2) ^ 2))))`;
 
 /** The domain's `distanceKm`, in SQL. */
-export const distanceKmSql = (
-  from,
-  to,
-) => sql`(${constant(2 * EARTH_RADIUS_KM)} * asin(least(1, sqrt(
-  sin((${north(to)} - ${north(from)}) / 2) ^ 2
-  + sin(${north(from)}) * sin(${north(to)}) * sin((${east(to)} - ${east(from)}) / 2) ^ 2))))`;
+export const distanceKmSql = (from, to) => arcKm(anglesOf(from), anglesOf(to));
 
 /** Degrees of latitude that cover `km`, with a margin for rounding. */
 const degreesOf = (km) => sql`(degrees(${km} / ${constant(EARTH_RADIUS_KM)}) + ${constant(1e-6)})`;
@@ -39,7 +42,7 @@ export const boxesAround = (centre, km) => sql`(
       generate_series(0, (width < 360 and abs(${centre.lng}) + width >= 180)::int) as turn
     from (
       select height, case when abs(${centre.lat}) + height >= 90 then 360
-        else degrees(asin(least(1, sin(radians(height)) / sin(${north(centre)})))) end as width
+        else degrees(asin(least(1, sin(radians(height)) / ${anglesOf(centre).parallel}))) end as width
       from (select ${degreesOf(km)} as height offset 0) as tall offset 0
     ) as wide
   ) as turns)`;

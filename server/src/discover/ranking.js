@@ -26,23 +26,23 @@ const lane = givenRows("lane", {
   worst: "float8",
 });
 
-const gigsInStrip = (inCategory) => sql`
+const gigsInStrip = (inCategory, onOffer) => sql`
   select ${gigs.id} as gig_id, ${distanceKmSql(lane, gigs)} as km from ${gigs}
-  where ${inCategory} and ${liesInStrip(gigs)} and ${isOnOffer}
+  where ${inCategory} and ${liesInStrip(gigs)} and ${onOffer}
     and ${budgetOverlaps(lane, gigs)} = ${lane.inBudget} offset 0`;
 
 /** Further out than this, the lane's gigs score below the band. */
 const bandReachKm = sql`least(${lane.reachKm},
   ${lane.travelRadiusKm} * (${lane.best} - ${band.floor}) / ${constant(POINTS.distance)})`;
 
-const scoredNearby = sql`
+const scoredNearby = (onOffer) => sql`
   select gig_id, ${scoreAt(lane, lane.fixed, sql`km`)} as score
   from (select * from ${lane.rows} where ${lane.best} >= ${band.floor} and ${lane.worst} < ${band.ceiling} offset 0) as lane
   cross join lateral ${stripsAround(lane, bandReachKm)}
   cross join lateral (
-    (${gigsInStrip(sql`${lane.category} is not null and ${gigs.category} = ${lane.category}`)})
+    (${gigsInStrip(sql`${lane.category} is not null and ${gigs.category} = ${lane.category}`, onOffer)})
     union all
-    (${gigsInStrip(sql`${lane.category} is null and ${gigs.category} <> all(${lane.categories})`)})
+    (${gigsInStrip(sql`${lane.category} is null and ${gigs.category} <> all(${lane.categories})`, onOffer)})
   ) as nearby
   where km <= ${lane.reachKm} offset 0`;
 
@@ -64,9 +64,11 @@ export function bestAfterCursor(scored, variant, scoreRange = sql`true`) {
 
 // Bands are read one by one, best first, and the limit leaves the rest unread.
 const selectRanked = statement(({ db }, _values, variant) => {
+  // The lanes already hold the category filter.
+  const scored = scoredNearby(isOnOffer({ bounded: variant.bounded }));
   const inBand = sql`score >= ${band.floor} and score < ${band.ceiling}`;
   const page = sql`select found.* from ${band.rows}
-    cross join lateral (${bestAfterCursor(scoredNearby, variant, inBand)}) as found limit ${pageSize}`;
+    cross join lateral (${bestAfterCursor(scored, variant, inBand)}) as found limit ${pageSize}`;
   return selectCards(db, page, suitsAct(variant));
 });
 

@@ -65,6 +65,8 @@ export async function readSearch(ctx, query) {
     acts,
     variant: {
       severalActs: acts.length > 1,
+      bounded: Boolean(query.from || query.to || query.minBudget),
+      byCategory: Boolean(query.category),
       byWords: Boolean(query.q),
       freeOnly: Boolean(query.freeOnly),
     },
@@ -73,7 +75,7 @@ export async function readSearch(ctx, query) {
       userId: ctx.user.id,
       now: ctx.clock.now().toISOString(),
       words: query.q?.split(/\s+/, MAX_WORDS).join(" "),
-      category: query.category ?? null,
+      category: query.category,
       minBudget: query.minBudget ?? 0,
       fromDay,
       fromInstant,

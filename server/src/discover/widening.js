@@ -3,7 +3,7 @@ import { and, sql } from "drizzle-orm";
 import { gigs } from "../gigs/tables.js";
 import { invalidField } from "../platform/errors.js";
 import { statement } from "../platform/statements.js";
-import { isInCategory, isNotHidden, isOnOffer, survivesCloserLook } from "./filters.js";
+import { isNotHidden, isOnOffer, survivesCloserLook } from "./filters.js";
 import { distanceKmSql, liesInStrip, stripsAround } from "./geoSql.js";
 import { act, readSearch } from "./search.js";
 import { given } from "./statementInput.js";
@@ -11,7 +11,7 @@ import { given } from "./statementInput.js";
 const countBeyondReach = statement(({ db }, _values, variant) => {
   const radiusKm = given("radiusKm", "float8");
   const nearby = sql`select ${gigs.id} as gig_id, ${distanceKmSql(act, gigs)} as km from ${gigs}
-    where ${liesInStrip(gigs)} and ${isOnOffer} and ${isInCategory} offset 0`;
+    where ${liesInStrip(gigs)} and ${isOnOffer(variant)} offset 0`;
   return db
     .select({ count: sql`count(*)::int` })
     .from(
