@@ -54,6 +54,7 @@ async function faultyLine(page) {
 }
 
 async function signIn(page, { email, password }) {
+  await tap(page, "Sign in");
   await fill(page, { "E-mail": email, Password: password });
   await tap(page, "Sign in");
   await expect(button(page, "Open menu")).toBeVisible();

@@ -37,7 +37,8 @@ export default function MessageList({ query, messages, below, empty, ref }) {
       inverted
       tabIndex={0}
       data={messages}
-      initialNumToRender={20}
+      initialNumToRender={14}
+      windowSize={3}
       renderItem={({ item, index }) => <MessageRow message={item} previous={messages[index + 1]} />}
       ListHeaderComponent={
         <>

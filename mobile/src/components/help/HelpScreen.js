@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
 import { usePaged } from "../../hooks/usePaged";
@@ -15,7 +15,8 @@ export default function HelpScreen() {
   const { t } = useTranslation("help");
   const format = useFormat();
   const { bookingId } = useLocalSearchParams();
-  const [isAsking, setAsking] = useState(Boolean(bookingId));
+  const [isAsking, setAsking] = useState(false);
+  useEffect(() => setAsking(Boolean(bookingId)), [bookingId]);
   const conversations = usePaged(["help"], helpApi.list);
 
   return (
