@@ -26,7 +26,8 @@ const fieldsOf = (acts, amount, message) =>
 
 function firstChoice({ acts }, preferredIds) {
   const preferred = acts.filter(({ id }) => preferredIds.includes(id));
-  return (preferred.length > 0 ? preferred : acts.slice(0, 1)).map(({ id }) => id);
+  const bestFree = acts.find((act) => !obstacleOf(act)) ?? acts[0];
+  return (preferred.length > 0 || !bestFree ? preferred : [bestFree]).map(({ id }) => id);
 }
 
 /** One form that bids for each chosen act. Each bid stands or falls alone, and `results` tells which. */

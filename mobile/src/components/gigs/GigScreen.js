@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
 import { useGig } from "../../hooks/useGig";
 import { findListedRow } from "../../utils/findListedRow";
 import { QueryBoundary, Screen } from "../ui";
@@ -10,6 +11,7 @@ import OwnGigScreen from "./OwnGigScreen";
 
 /** The server sends `lineup` to the gig's organizer and `acts` to the talent side. Anyone else only reads. */
 export default function GigScreen() {
+  const { t } = useTranslation("gigs");
   const { id } = useLocalSearchParams();
   const query = useGig(id);
   const gig = hasContent(query) ? query.data : undefined;
@@ -18,7 +20,7 @@ export default function GigScreen() {
 
   const known = gig ?? findListedRow(["discover"], id) ?? findListedRow(["gigs"], id);
   return (
-    <Screen title={known?.title}>
+    <Screen title={known?.title ?? t("gig")}>
       {known ? <GigSummaryCard gig={known} /> : null}
       <QueryBoundary query={query}>{() => <GigAboutCard gig={gig} />}</QueryBoundary>
     </Screen>

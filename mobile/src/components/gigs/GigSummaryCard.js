@@ -6,6 +6,11 @@ import { useFormat } from "../../hooks/useFormat";
 import { eventFacts } from "../../utils/eventFacts";
 import { Avatar, Card, Column, Divider, Facts, Figure, LinkRow, Row, StatusPill } from "../ui";
 
+function trackRecordOf({ paidCount, cancelledCount }, t) {
+  if (paidCount + cancelledCount === 0) return t("newOrganizer");
+  return `${t("paid", { count: paidCount })} · ${t("profile:cancelled", { count: cancelledCount })}`;
+}
+
 export default function GigSummaryCard({ gig, distanceKm }) {
   const { t } = useTranslation("gigs");
   const format = useFormat();
@@ -43,7 +48,7 @@ export default function GigSummaryCard({ gig, distanceKm }) {
           <LinkRow
             left={<Avatar name={organizer.name} size={36} />}
             title={organizer.name}
-            subtitle={`${t("paid", { count: organizer.paidCount })} · ${t("profile:cancelled", { count: organizer.cancelledCount })}`}
+            subtitle={trackRecordOf(organizer, t)}
           />
         </>
       ) : null}

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFreshRecord } from "../../hooks/useFreshRecord";
@@ -17,6 +17,7 @@ export default function PostGigScreen() {
   });
   const [attempt, setAttempt] = useState(0);
 
+  if (user.role !== "organizer") return <Redirect href="/" />;
   if (copy && !original.data) {
     return (
       <Screen title={t("post.title")}>

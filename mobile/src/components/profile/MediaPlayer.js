@@ -1,17 +1,24 @@
 import { Audio, ResizeMode, Video } from "expo-av";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radii } from "../../constants/tokens";
 import { Meter } from "../ui";
 
 /** The only user of expo-av, which is deprecated. Audio is a video with no picture. */
 export default function MediaPlayer({ type, url, name, isPlaying, onFinish, onError }) {
+  const player = useRef(null);
+  const [isReady, setReady] = useState(false);
   const [percent, setPercent] = useState(0);
   const hasPicture = type === "video";
 
   useEffect(() => {
     Audio.setAudioModeAsync({ playsInSilentModeIOS: true });
   }, []);
+
+  // In a browser the shouldPlay prop only starts playback, and never pauses it.
+  useEffect(() => {
+    if (isReady) player.current.setStatusAsync({ shouldPlay: isPlaying });
+  }, [isReady, isPlaying]);
 
   function follow({ didJustFinish, positionMillis, durationMillis }) {
     if (didJustFinish) onFinish();
@@ -21,11 +28,13 @@ export default function MediaPlayer({ type, url, name, isPlaying, onFinish, onEr
   return (
     <View>
       <Video
+        ref={player}
         source={{ uri: url }}
-        shouldPlay={isPlaying}
+        shouldPlay
         useNativeControls={hasPicture}
         resizeMode={ResizeMode.CONTAIN}
         onPlaybackStatusUpdate={follow}
+        onLoad={() => setReady(true)}
         onError={onError}
         style={hasPicture ? styles.picture : styles.noPicture}
         videoStyle={styles.filling}

@@ -15,6 +15,7 @@ export default function ProfileFields() {
       <Card label={t("about")}>
         <TextField
           name="bio"
+          rows={6}
           label={t("editor.bio")}
           hint={t("editor.bioCount", { length: bio.length, max: LONGEST_BIO })}
           multiline

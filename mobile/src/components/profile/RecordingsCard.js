@@ -1,11 +1,11 @@
 import { useFocusEffect } from "expo-router";
-import { openURL } from "expo-linking";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import { Fragment, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { colors, sizes } from "../../constants/tokens";
+import { openLink } from "../../lib/openLink";
 import { showToast } from "../../lib/overlays";
 import { Banner, Card, LinkRow } from "../ui";
 import MediaPlayer from "./MediaPlayer";
@@ -19,7 +19,7 @@ export default function RecordingsCard({ recordings }) {
   const [loaded, setLoaded] = useState(SILENCE);
   const stop = useCallback(() => setLoaded(SILENCE), []);
   useFocusEffect(useCallback(() => stop, [stop]));
-  const open = (url) => openURL(url).catch(() => showToast(t("unopenable"), { tone: "failed" }));
+  const open = (url) => openLink(url).catch(() => showToast(t("unopenable"), { tone: "failed" }));
 
   function controlOf(url, index) {
     if (!isMediaFile(url)) return ["open", ExternalLink, () => open(url)];

@@ -85,7 +85,7 @@ export default {
     lowest: "Lowest bid",
     newest: "Newest",
     answered: "Answered",
-    new: "New",
+    new: "New bid",
     inBudget: "In budget",
     overBudget: "{{amount}} over budget",
     underBudget: "Under budget",

@@ -1,5 +1,7 @@
 export default {
   title: "My gigs",
+  gig: "Gig",
+  newOrganizer: "New organizer",
   tabs: {
     current: "Current",
     past: "Past",

@@ -1,5 +1,7 @@
 export default {
   title: "Mis eventos",
+  gig: "Evento",
+  newOrganizer: "Organizador nuevo",
   tabs: {
     current: "Actuales",
     past: "Pasados",

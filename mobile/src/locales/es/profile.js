@@ -1,5 +1,5 @@
 export default {
-  performed_zero: "Recién llegado",
+  performed_zero: "Sin historial",
   performed_one: "{{count}} actuación",
   performed_other: "{{count}} actuaciones",
   cancelled_zero: "ninguna cancelada",
