@@ -1,3 +1,4 @@
+import { createURL } from "expo-linking";
 import Copy from "lucide-react-native/icons/copy";
 import Share2 from "lucide-react-native/icons/share-2";
 import { useTranslation } from "react-i18next";
@@ -7,7 +8,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useUser } from "../../hooks/useUser";
 import { copyText } from "../../lib/copyText";
 import { serverUrl } from "../../lib/serverUrl";
-import { shareCode } from "../../lib/shareCode";
+import { shareLink } from "../../lib/shareLink";
 import { AppText, Button, Card, Row } from "../ui";
 
 /** A link's invitation or claim code, with the ways to pass it on. */
@@ -23,6 +24,9 @@ export default function CodeCard({ link }) {
     link: serverUrl(path),
     code,
   });
+  // The web address opens anywhere. On a phone, the app has an address of its own as well.
+  const appLink = createURL(path);
+  const lines = [message, appLink !== serverUrl(path) && t("code.inApp", { link: appLink })];
 
   return (
     <Card tone="done" style={styles.card}>
@@ -46,7 +50,7 @@ export default function CodeCard({ link }) {
           compact
           icon={Share2}
           label={t("code.share")}
-          onPress={() => shareCode(message, path)}
+          onPress={() => shareLink(lines.filter(Boolean).join("\n"))}
         />
       </Row>
     </Card>

@@ -55,7 +55,6 @@ export default {
     copyLink: "Copy link",
     linkCopied: "Link copied",
     share: "Share",
-    messageCopied: "Message copied, ready to paste",
     invitationMessage:
       "{{agency}} invites you to its roster on Talent Booking. Open {{link}} or enter the code {{code}} in the app.",
     claimMessage:

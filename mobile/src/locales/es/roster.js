@@ -55,7 +55,6 @@ export default {
     copyLink: "Copiar enlace",
     linkCopied: "Enlace copiado",
     share: "Compartir",
-    messageCopied: "Mensaje copiado, listo para pegar",
     invitationMessage:
       "{{agency}} te invita a su cartera en Talent Booking. Abre {{link}} o escribe el código {{code}} en la app.",
     claimMessage:
