@@ -36,11 +36,13 @@ export function contractDocument(booking, { t, format }) {
     ),
     notices: [
       booking.status === "cancelled" && t("pdf.cancelled"),
+      version < booking.contractVersion && t("replaced", { version: booking.contractVersion }),
       contract.signatures.length < 2 && t("pdf.notBinding"),
     ],
     body: markup`
       ${contract.sections.map(section)}
       <div class="whole">
+        <h2>${t("pdf.signatures")} · ${booking.title} · ${t("version", { version })}</h2>
         <div class="pair">${signingSidesOf(booking).map(signatureBox)}</div>
         <p class="small">${t("pdf.aboutHash")}</p>
         <p class="hash">${contract.textHash}</p>

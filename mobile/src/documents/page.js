@@ -31,6 +31,7 @@ export function page({ name, language, kind, title, subtitle, notices, body }) {
     <html lang="${language}">
       <head>
         <meta charset="utf-8">
+        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
         <meta name="viewport" content="width=device-width, initial-scale=1">
         <title>${name}</title>
         <style>${STYLE}</style>

@@ -6,7 +6,6 @@ export async function sharePdf({ name, html }) {
   const frame = Object.assign(document.createElement("iframe"), {
     id: FRAME_ID,
     title: name,
-    sandbox: "allow-same-origin allow-modals",
     srcdoc: html,
     inert: true,
     style: "position: fixed; width: 0; height: 0; border: 0",

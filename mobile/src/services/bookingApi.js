@@ -3,6 +3,7 @@ import { api } from "../lib/api";
 export const bookingApi = {
   list: (filters) => api.get("/bookings", filters),
   get: (id) => api.get(`/bookings/${id}`),
+  contractVersion: (id, version) => api.get(`/bookings/${id}/contracts/${version}`),
   editContract: (id, changes) => api.patch(`/bookings/${id}/contract`, changes),
   send: (id) => api.post(`/bookings/${id}/send`),
   sign: (id, signature) => api.post(`/bookings/${id}/sign`, signature),

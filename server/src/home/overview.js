@@ -1,8 +1,7 @@
-import { and, count, gt, sql } from "drizzle-orm";
+import { and, sql } from "drizzle-orm";
 import { bookingGroups, presentBookingRow, selectBookings } from "../bookings/lists.js";
 import { bookings } from "../bookings/tables.js";
-import { threadReads, threads } from "../chat/tables.js";
-import { ownReadMark, ownReadSeq } from "../chat/unread.js";
+import { countUnreadThreads } from "../chat/unread.js";
 import { offerIsLive } from "../offers/conditions.js";
 import { offers } from "../offers/tables.js";
 import { invoices, payouts, transfers } from "../payments/tables.js";
@@ -36,11 +35,6 @@ const figures = firstRow((ctx, { talentId }) => {
   const groups = bookingGroups(ctx.clock.now());
   const countOf = (table, condition) =>
     db.$count(table, and(inScope(ctx, table, talentId), condition));
-  const unreadThreads = db
-    .select({ unread: count() })
-    .from(threads)
-    .leftJoin(threadReads, ownReadMark(user))
-    .where(and(inScope(ctx, threads, talentId), gt(threads.lastSeq, ownReadSeq)));
   return db
     .select({
       bookings: {
@@ -48,7 +42,6 @@ const figures = firstRow((ctx, { talentId }) => {
         awaiting: countOf(bookings, groups.awaiting),
       },
       pendingOffers: countOf(offers, offerIsLive(ctx)),
-      unreadChats: sql`${unreadThreads}`.mapWith(Number),
       paid: totalsByCurrency(
         user.role === "organizer" ? spending(ctx, talentId) : earnings(ctx, talentId),
       ),
@@ -63,12 +56,18 @@ const nextBookings = statement((ctx, { talentId }) =>
     .limit(BOOKINGS_SHOWN),
 );
 
-/** Three queries, whatever the size of the roster. */
+/** Four queries, whatever the size of the roster. */
 export async function getHome(ctx, { talentId }) {
-  const [needs, totals, nextUp] = await Promise.all([
+  const [needs, totals, unreadChats, nextUp] = await Promise.all([
     listNeeds(ctx, { talentId, limit: NEEDS_SHOWN }),
     figures(ctx, { talentId }),
+    countUnreadThreads(ctx, talentId),
     nextBookings(ctx, { talentId }),
   ]);
-  return { ...totals, needs, nextUp: nextUp.map((row) => presentBookingRow(ctx, row)) };
+  return {
+    ...totals,
+    needs,
+    unreadChats,
+    nextUp: nextUp.map((row) => presentBookingRow(ctx, row)),
+  };
 }

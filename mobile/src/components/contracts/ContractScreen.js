@@ -2,42 +2,30 @@ import FileDown from "lucide-react-native/icons/file-down";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useBooking } from "../../hooks/useBooking";
-import { useCommand } from "../../hooks/useCommand";
 import { useDocuments } from "../../hooks/useDocuments";
-import { openScreen } from "../../lib/navigation";
+import { useRecord } from "../../hooks/useRecord";
 import { bookingApi } from "../../services/bookingApi";
-import { nextMoveOf } from "../../utils/bookingSituation";
-import { Button, IconButton, QueryBoundary, Screen } from "../ui";
+import { IconButton, QueryBoundary, Screen } from "../ui";
 import { hasContent } from "../ui/QueryBoundary";
-import ContractDetails from "./ContractDetails";
-import SignSheet from "./SignSheet";
+import ContractFooter from "./ContractFooter";
+import ContractNotices from "./ContractNotices";
+import ContractText from "./ContractText";
+import VersionChips from "./VersionChips";
 
 export default function ContractScreen() {
   const { t } = useTranslation("contracts");
+  const { shareContract } = useDocuments();
   const query = useBooking();
   const booking = hasContent(query) ? query.data : null;
-  const { shareContract } = useDocuments();
-  // Signing is for the version that was on screen: a newer one closes the sheet.
-  const [signingVersion, setSigningVersion] = useState(null);
-  const send = useCommand(() => bookingApi.send(booking.id), { successMessage: t("sent") });
 
-  const move = booking && nextMoveOf(booking);
-  const mainAction = {
-    send: { label: t("send"), busy: send.busy, onPress: send.run },
-    sign: { label: t("sign.start"), onPress: () => setSigningVersion(booking.contractVersion) },
-    pay: { label: t("toPayment"), onPress: () => openScreen(`/booking/${booking.id}?do=pay`) },
-  }[move];
-  const footer = booking?.actions.includes("edit") && (
-    <>
-      <Button
-        grow={!mainAction}
-        variant="outline"
-        label={t("bookings:actions.edit")}
-        onPress={() => openScreen(`/booking/${booking.id}/terms`)}
-      />
-      {mainAction ? <Button grow {...mainAction} /> : null}
-    </>
+  const [earlierVersion, setEarlierVersion] = useState(null);
+  const earlier = useRecord(
+    ["contract", booking?.id, earlierVersion],
+    () => bookingApi.contractVersion(booking.id, earlierVersion),
+    { enabled: Boolean(booking && earlierVersion) },
   );
+  const contract = earlierVersion ? earlier.data : booking?.contract;
+  const shown = booking && contract && { ...booking, contract };
 
   return (
     <Screen
@@ -45,16 +33,27 @@ export default function ContractScreen() {
       title={t("title")}
       subtitle={booking && `${booking.talent.stageName} · ${booking.title}`}
       right={
-        booking && (
-          <IconButton icon={FileDown} label={t("export")} onPress={() => shareContract(booking)} />
+        shown && (
+          <IconButton icon={FileDown} label={t("export")} onPress={() => shareContract(shown)} />
         )
       }
-      footer={footer}
+      footer={
+        !earlierVersion && booking?.actions.includes("edit") && <ContractFooter booking={booking} />
+      }
     >
-      <QueryBoundary query={query}>{() => <ContractDetails booking={booking} />}</QueryBoundary>
-      {move === "sign" && signingVersion === booking.contractVersion ? (
-        <SignSheet booking={booking} onClose={() => setSigningVersion(null)} />
-      ) : null}
+      <QueryBoundary query={query}>
+        {() => (
+          <>
+            <VersionChips
+              latest={booking.contractVersion}
+              earlier={earlierVersion}
+              onChange={setEarlierVersion}
+            />
+            <ContractNotices booking={booking} isEarlierVersion={Boolean(earlierVersion)} />
+            {shown ? <ContractText booking={shown} /> : <QueryBoundary query={earlier} />}
+          </>
+        )}
+      </QueryBoundary>
     </Screen>
   );
 }

@@ -8,7 +8,10 @@ import { useActingFor } from "../../hooks/useActingFor";
 import { useFormat } from "../../hooks/useFormat";
 import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
-import { FigureTile, Row } from "../ui";
+import { AppText, FigureTile, Row } from "../ui";
+
+// A long total steps down in size, so that it never breaks in the middle of its digits.
+const variantFor = ({ length }) => (length > 12 ? "value" : length > 9 ? "amount" : "figure");
 
 export default function FigureTiles({ home }) {
   const { t } = useTranslation("home");
@@ -19,6 +22,14 @@ export default function FigureTiles({ home }) {
   const usualCurrency = (act ?? acts[0] ?? user).currency;
   const totals = home.paid.map(({ amount, currency }) => format.money(amount, currency));
   const nothing = usualCurrency ? format.money(0, usualCurrency) : "0";
+  const paid =
+    totals.length === 0
+      ? nothing
+      : totals.map((total, index) => (
+          <AppText key={total} variant={variantFor(total)}>
+            {index > 0 ? `\n${total}` : total}
+          </AppText>
+        ));
 
   const tile = (name, icon, tone, value, path) => (
     <FigureTile
@@ -45,13 +56,7 @@ export default function FigureTiles({ home }) {
       </Row>
       <Row gap={space.md} align="stretch">
         {tile("chats", MessageCircle, "info", format.number(home.unreadChats), "/chat")}
-        {tile(
-          isOrganizer ? "spent" : "paidOut",
-          Wallet,
-          "violet",
-          totals.join("\n") || nothing,
-          "/payments",
-        )}
+        {tile(isOrganizer ? "spent" : "paidOut", Wallet, "violet", paid, "/payments")}
       </Row>
     </>
   );

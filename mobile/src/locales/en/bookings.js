@@ -73,9 +73,9 @@ export default {
       title: "On hold with support",
       message: "The money stays in escrow until support decides.",
     },
-    performed: { title: "Performed", message: "The payout to {{act}} is released." },
+    performed: { title: "Performed", message: "All that is left is the payout to {{act}}." },
     paid_out: { title: "All done", message: "{{act}} has been paid." },
-    cancelled: { title: "This booking was cancelled", message: "The timeline says by whom." },
+    cancelled: { title: "This booking was cancelled", message: "The date is free again." },
   },
   timeline: {
     title: "Timeline",
@@ -96,8 +96,8 @@ export default {
       contract: "Sign the contract, version {{version}}",
       payment: "Payment",
       decision: "Support's decision",
-      performance: "Performed",
-      payout: "Paid out",
+      performance: "Performance",
+      payout: "Payout",
     },
     events: {
       "accept-bid": "Bid accepted",

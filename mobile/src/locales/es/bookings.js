@@ -76,9 +76,9 @@ export default {
       title: "Retenida por soporte",
       message: "El dinero sigue en depósito hasta que soporte decida.",
     },
-    performed: { title: "Actuación realizada", message: "Se liberó el pago a {{act}}." },
+    performed: { title: "Actuación realizada", message: "Solo falta el pago a {{act}}." },
     paid_out: { title: "Todo listo", message: "{{act}} ya cobró." },
-    cancelled: { title: "Esta reserva se canceló", message: "El historial dice quién lo hizo." },
+    cancelled: { title: "Esta reserva se canceló", message: "La fecha vuelve a estar libre." },
   },
   timeline: {
     title: "Historial",

@@ -1,26 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
-import BookingWarnings from "../bookings/BookingWarnings";
-import TurnBanner from "../bookings/TurnBanner";
 import { AppText, Card, Column, Divider, Figure, Row, Tag } from "../ui";
-import ChangesCard from "./ChangesCard";
 import SignatureRows from "./SignatureRows";
 
-export default function ContractDetails({ booking }) {
+export default function ContractText({ booking }) {
   const { t } = useTranslation("contracts");
   const format = useFormat();
-  const { contract, changesSinceSigned: since, currency } = booking;
+  const { contract, currency } = booking;
   return (
     <>
-      <TurnBanner booking={booking} />
-      <BookingWarnings booking={booking} />
-      {since ? (
-        <ChangesCard
-          label={t("changes.sinceSigned", { version: since.version })}
-          changes={since.changes}
-          currency={currency}
-        />
-      ) : null}
       <Card>
         <Row spread>
           <Figure
