@@ -118,12 +118,15 @@ test("the form fills from one of the organizer's gigs, and from an earlier booki
   const [organizer, act] = [await market.organizer(), await listed(market, "Velvet Hour")];
   const gig = await market.postGig(organizer, { title: "Berlin Ball", city: "Berlin" });
   const page = await openAs(organizer, `/offer/new?talentId=${act.talentId}`);
+  await fill(page, { "Details (optional)": "Waltzes only" });
   await tap(page, "Berlin Ball", "radio");
   await tap(page, "Send offer");
   await expect(button(page, "Withdraw offer")).toBeVisible();
   const [tied] = (await act.get("/offers")).items;
   const { id: gigId, startAt: eventDate, endAt, cityId } = gig;
   expect(tied).toMatchObject({ gigId, eventDate, endAt, cityId, currency: "EUR", amount: 100_000 });
+
+  expect(tied.details).toBe("Waltzes only");
 
   const booking = await act.post(`/offers/${tied.id}/accept`, { amount: tied.amount });
   await page.goto(`/offer/new?bookingId=${booking.id}`);

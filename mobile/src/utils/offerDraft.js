@@ -56,6 +56,13 @@ export const draftFromGig = (gig) => ({
   amount: gig.budgetMax,
 });
 
+/** What choosing a gig changes in a form. An amount or details that the organizer wrote are kept. */
+export function changesForGig({ amount, currency, details }, gig, gigBefore) {
+  const ownAmount = amount !== null && amount !== gigBefore?.budgetMax && currency === gig.currency;
+  const ownDetails = details !== "" && details !== gigBefore?.description;
+  return { ...draftFromGig(gig), ...(ownAmount && { amount }), ...(ownDetails && { details }) };
+}
+
 /** The same booking on a day yet to be chosen. */
 export const draftFromBooking = (booking) => ({
   ...venueOf(booking),
@@ -67,8 +74,7 @@ export const draftFromBooking = (booking) => ({
 export function draftFromOffer(offer, gigsWithRoom) {
   const { eventDate, endAt, details, amount } = offer;
   const gig = gigsWithRoom.find(({ id }) => id === offer.gigId);
-  if (gig)
-    return { ...draftFromGig(gig), details, ...(gig.currency === offer.currency && { amount }) };
+  if (gig) return changesForGig(offer, gig);
   const times =
     new Date(eventDate) > Date.now() ? { eventDate, endAt } : sameHours(eventDate, offer);
   return { ...venueOf(offer), ...times, details, amount };

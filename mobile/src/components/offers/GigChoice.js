@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { draftFromGig } from "../../utils/offerDraft";
+import { changesForGig } from "../../utils/offerDraft";
 import { ChoiceChips, FieldFrame } from "../ui";
 
 /** Ties the offer to one of the organizer's gigs, and fills the form from it. */
@@ -8,9 +8,10 @@ export default function GigChoice({ form, gigs }) {
   const gigId = form.watch("gigId");
 
   function choose(chosenId) {
-    const gig = gigs.find(({ id }) => id === chosenId);
-    const changes = gig ? draftFromGig(gig) : { gigId: null };
-    form.reset({ ...form.getValues(), ...changes }, { keepDefaultValues: true });
+    const values = form.getValues();
+    const [before, gig] = [gigId, chosenId].map((wanted) => gigs.find(({ id }) => id === wanted));
+    const changes = gig ? changesForGig(values, gig, before) : { gigId: null };
+    form.reset({ ...values, ...changes }, { keepDefaultValues: true });
   }
 
   return (

@@ -42,6 +42,11 @@ export default function OfferForm({ act, gigs, draft }) {
   const warnings = useOfferWarnings(act, values);
   const travels = t("profile:travels", { distance: format.distance(act.travelRadiusKm) });
 
+  function followCity(city) {
+    // An amount that is already typed keeps its meaning.
+    if (amount === null && !gigId) form.setValue("currency", city.currency);
+  }
+
   return (
     <Screen
       title={t("form.title")}
@@ -73,7 +78,7 @@ export default function OfferForm({ act, gigs, draft }) {
         <Card label={t("form.event")}>
           <TextField name="title" label={t("form.name")} placeholder={t("form.namePlaceholder")} />
           <TextField name="venueName" label={t("form.venue")} />
-          <CityField />
+          <CityField onChoose={followCity} />
           <WarningBanners warnings={warnings.place} />
           <EventTimeFields startName="eventDate" timeZone={place.timeZone} />
           <WarningBanners warnings={warnings.date} />

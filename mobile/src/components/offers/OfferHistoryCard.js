@@ -29,7 +29,8 @@ export default function OfferHistoryCard({ offer }) {
   function authorOf({ userId, side, name }) {
     if (side === "system") return null;
     if (userId === user.id) return t("history.byYou");
-    return t(`history.by.${side}`, { name, act: offer.talent.stageName });
+    const act = offer.talent.stageName;
+    return side === "organizer" || name === act ? name : t("history.forAct", { name, act });
   }
 
   return (

@@ -4,21 +4,20 @@ import { space } from "../../constants/tokens";
 import { useFormat } from "../../hooks/useFormat";
 import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
+import { organizerRecordText } from "../../utils/organizerRecordText";
 import { Avatar, Card, LinkRow } from "../ui";
 
 export default function OfferPartiesCard({ offer: { organizer, talent, gigId } }) {
   const { t } = useTranslation("offers");
   const format = useFormat();
   const { role } = useUser();
-  const record = (first, { cancelledCount }) =>
-    `${first} · ${t("profile:cancelled", { count: cancelledCount })}`;
   return (
     <Card gap={space.sm}>
       {role === "organizer" ? null : (
         <LinkRow
           left={<Avatar name={organizer.name} size={36} />}
           title={organizer.name}
-          subtitle={record(t("parties.paid", { count: organizer.paidCount }), organizer)}
+          subtitle={organizerRecordText(organizer, t)}
         />
       )}
       {role === "talent" ? null : (
@@ -32,7 +31,7 @@ export default function OfferPartiesCard({ offer: { organizer, talent, gigId } }
       {gigId ? (
         <LinkRow
           icon={Megaphone}
-          title={t("parties.gig")}
+          title={t("seeGig")}
           subtitle={t("takesSlot")}
           onPress={() => openScreen(`/gig/${gigId}`)}
         />

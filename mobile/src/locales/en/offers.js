@@ -4,6 +4,7 @@ export default {
   keep: "Keep it",
   openBooking: "Open booking",
   sendAgain: "Send again",
+  seeGig: "See the gig",
   findTalent: "Find talent",
   takesSlot: "Accepting takes one of the gig's slots.",
   sent: {
@@ -39,7 +40,7 @@ export default {
     },
     answerCounter: {
       title: "Your turn · expires in {{span}}",
-      message: "Accept or decline. There is only one counter, and this is it.",
+      message: "Accept or decline. It cannot be countered.",
     },
     awaitingAct: {
       title: "Their turn · expires in {{span}}",
@@ -91,13 +92,7 @@ export default {
     expired: "Expired",
     expires: "Expires if unanswered",
     byYou: "by you",
-    by: { organizer: "{{name}}", talent: "{{name}} for {{act}}" },
-  },
-  parties: {
-    paid_zero: "No bookings paid yet",
-    paid_one: "{{count}} booking paid",
-    paid_other: "{{count}} bookings paid",
-    gig: "See the gig",
+    forAct: "{{name}} for {{act}}",
   },
   accept: {
     action: "Accept {{amount}}",
@@ -109,7 +104,7 @@ export default {
   counter: {
     action: "Counter",
     title: "Counter this offer",
-    subtitle: "You can counter once. It replaces their offer, and if they accept, it is booked.",
+    subtitle: "You can counter once. If they accept, it is booked.",
     amount: "Your amount",
     note: "Note",
     notePlaceholder: "What the amount covers",
@@ -164,7 +159,7 @@ export default {
     usualFee: "Their fee: {{range}}",
     event: "Event",
     name: "Event name (optional)",
-    namePlaceholder: "Harbor Gala",
+    namePlaceholder: "Spring Gala",
     venue: "Venue",
     details: "Details (optional)",
     detailsPlaceholder: "The audience, the sets, and what you provide",

@@ -4,6 +4,7 @@ export default {
   keep: "Mantenerla",
   openBooking: "Abrir la reserva",
   sendAgain: "Enviar de nuevo",
+  seeGig: "Ver el evento",
   findTalent: "Buscar artistas",
   takesSlot: "Al aceptarla se ocupa una plaza del evento.",
   sent: {
@@ -39,7 +40,7 @@ export default {
     },
     answerCounter: {
       title: "Te toca · caduca en {{span}}",
-      message: "Acepta o rechaza. Solo hay una contraoferta, y es esta.",
+      message: "Acepta o rechaza. No admite otra contraoferta.",
     },
     awaitingAct: {
       title: "Su turno · caduca en {{span}}",
@@ -94,13 +95,7 @@ export default {
     expired: "Caducada",
     expires: "Caduca si no hay respuesta",
     byYou: "por ti",
-    by: { organizer: "{{name}}", talent: "{{name}} por {{act}}" },
-  },
-  parties: {
-    paid_zero: "Aún sin reservas pagadas",
-    paid_one: "{{count}} reserva pagada",
-    paid_other: "{{count}} reservas pagadas",
-    gig: "Ver el evento",
+    forAct: "{{name}} por {{act}}",
   },
   accept: {
     action: "Aceptar {{amount}}",
@@ -112,7 +107,7 @@ export default {
   counter: {
     action: "Contraofertar",
     title: "Hacer una contraoferta",
-    subtitle: "Solo puedes hacer una. Sustituye a su oferta y, si la aceptan, queda reservado.",
+    subtitle: "Solo puedes hacer una. Si la aceptan, queda reservado.",
     amount: "Tu importe",
     note: "Nota",
     notePlaceholder: "Qué incluye el importe",
@@ -167,7 +162,7 @@ export default {
     usualFee: "Su caché: {{range}}",
     event: "Evento",
     name: "Nombre del evento (opcional)",
-    namePlaceholder: "Gala del puerto",
+    namePlaceholder: "Gala de primavera",
     venue: "Lugar",
     details: "Detalles (opcional)",
     detailsPlaceholder: "El público, los pases y lo que pones tú",
