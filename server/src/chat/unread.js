@@ -9,7 +9,7 @@ export const ownReadMark = (user) =>
 
 export const ownReadSeq = sql`coalesce(${threadReads.readSeq}, 0)`.mapWith(Number);
 
-export const selectUnreadCount = ({ db, user }, talentId) =>
+const unreadThreads = firstRow(({ db, user }, { talentId }) =>
   db
     .select({ unread: count() })
     .from(threads)
@@ -20,9 +20,8 @@ export const selectUnreadCount = ({ db, user }, talentId) =>
         talentId && eq(threads.talentId, talentId),
         gt(threads.lastSeq, ownReadSeq),
       ),
-    );
-
-const unreadThreads = firstRow((ctx, { talentId }) => selectUnreadCount(ctx, talentId));
+    ),
+);
 
 /** How many of the user's threads hold messages that they have not read, for one act or all. */
 export const countUnreadThreads = async (ctx, talentId) =>

@@ -1,3 +1,4 @@
+import { toVenueTime } from "@talent-booking/domain/time";
 import Check from "lucide-react-native/icons/check";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
@@ -39,7 +40,9 @@ export default function Bubble({ message: { isOwn, text, imageUrl, localUri, sen
       ) : null}
       <Row gap={space.xs} style={[styles.stamp, hasPhoto && styles.inset]}>
         <AppText variant="caption" color={isOwn ? "tint" : "muted"}>
-          {isUnsent ? t(`delivery.${delivery}`) : format.clock(sentAt)}
+          {isUnsent
+            ? t(`delivery.${delivery}`)
+            : format.wallClock(toVenueTime(sentAt, format.deviceZone).time)}
         </AppText>
         {Icon ? (
           <View role="img" aria-label={t(`delivery.${delivery}`)} aria-hidden={isUnsent}>

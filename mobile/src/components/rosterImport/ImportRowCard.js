@@ -1,5 +1,5 @@
+import HandCoins from "lucide-react-native/icons/hand-coins";
 import MapPin from "lucide-react-native/icons/map-pin";
-import Percent from "lucide-react-native/icons/percent";
 import Radar from "lucide-react-native/icons/radar";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
@@ -22,7 +22,7 @@ export default function ImportRowCard({ row, fieldLabels, onChooseCity }) {
   const terms = [
     travelRadiusKm && { icon: Radar, text: `${format.number(travelRadiusKm)} km` },
     commissionPct != null && {
-      icon: Percent,
+      icon: HandCoins,
       text: t("commission", { rate: format.percent(commissionPct) }),
     },
   ];
