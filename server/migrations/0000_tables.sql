@@ -84,6 +84,7 @@ CREATE TABLE "booking_events" (
 	"side" text NOT NULL,
 	"actor_user_id" uuid,
 	"details" jsonb NOT NULL,
+	"request_key" text,
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

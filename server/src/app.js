@@ -3,6 +3,7 @@ import helmet from "@fastify/helmet";
 import swagger from "@fastify/swagger";
 import { sql } from "drizzle-orm";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
+import pTimeout from "p-timeout";
 import { guardRoutes } from "./accounts/guard.js";
 import { Refusal } from "./platform/errors.js";
 import { loadFromFeatures } from "./platform/features.js";
@@ -12,6 +13,8 @@ import { registerRateLimits } from "./platform/rateLimits.js";
 import { DONE, doneShape, ok } from "./platform/shapes.js";
 import { registerWebApp } from "./platform/webApp.js";
 import { requireActsNamedIn } from "./talent/authority.js";
+
+const HEALTHY_WITHIN_MS = 5000;
 
 const OPENAPI = {
   openapi: "3.1.0",
@@ -28,7 +31,8 @@ function serviceRoutes(app) {
       schema: { summary: "Whether the server and its database answer", response: ok(doneShape) },
     },
     async ({ ctx }) => {
-      await ctx.db.execute(sql`select 1`).catch(() => {
+      const answer = Promise.resolve(ctx.db.execute(sql`select 1`));
+await pTimeout(answer, { milliseconds: HEALTHY_WITHIN_MS }).catch(() => {
         throw new Refusal(503, "database_unavailable");
       });
       return DONE;

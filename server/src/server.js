@@ -14,6 +14,7 @@ import { attachSocketAdapter } from "./platform/socketAdapter.js";
 import { createSocketServer, registerSockets } from "./sockets.js";
 
 const MAX_BODY_BYTES = 512 * 1024;
+const SEND_REQUEST_WITHIN_MS = 120_000;
 
 async function loadJobHandlers() {
   const byFeature = await loadFromFeatures("jobs.js");
@@ -31,6 +32,7 @@ export async function createServer({ settings, database, clock = systemClock, ga
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
+requestTimeout: SEND_REQUEST_WITHIN_MS,
     frameworkErrors: answerError,
   });
   const sockets = createSocketServer(app.server);

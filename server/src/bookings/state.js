@@ -67,8 +67,7 @@ export async function recordEvent(ctx, booking, { action, side = sideOf(ctx.user
     status: booking.status,
     side,
     actorUserId: side === "system" ? null : ctx.user.id,
-    details,
-    at: ctx.clock.now(),
+    details, requestKey: ctx.requestKey, at: ctx.clock.now(),
   });
 }
 
@@ -94,3 +93,7 @@ export function bookingNotice(booking, kind, values) {
 /** Tells both sides. A representative's actions reach the act's owner this way too. */
 export const tellParties = (ctx, booking, kind, values) =>
   notify(ctx, bookingNotice(booking, kind, values));
+
+/** Whether this very request, sent earlier with the same Idempotency-Key, has already taken effect. */
+export const tookEffect = async (ctx, bookingId) =>
+  Boolean(ctx.requestKey) && (await ctx.db.$count(bookingEvents, and(eq(bookingEvents.bookingId, bookingId), eq(bookingEvents.requestKey, ctx.requestKey)))) > 0;

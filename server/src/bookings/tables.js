@@ -120,6 +120,7 @@ export const bookingEvents = pgTable(
     side: text().notNull(),
     actorUserId: uuid().references(() => users.id),
     details: jsonb().notNull(),
+requestKey: text(),
     at: instant().notNull(),
   },
   (event) => [index().on(event.bookingId, event.id)],
