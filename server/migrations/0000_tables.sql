@@ -249,7 +249,7 @@ CREATE TABLE "gigs" (
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
-	"id" uuid PRIMARY KEY NOT NULL,
+	"id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"subject" jsonb NOT NULL,
@@ -258,7 +258,8 @@ CREATE TABLE "notifications" (
 	"actor_user_id" uuid,
 	"once_key" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"read_at" timestamp (3) with time zone
+	"read_at" timestamp (3) with time zone,
+	CONSTRAINT "notifications_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "offers" (
@@ -603,6 +604,8 @@ CREATE INDEX "bookings_organizer_id_performance_at_id_index" ON "bookings" USING
 CREATE INDEX "bookings_talent_id_performance_at_id_index" ON "bookings" USING btree ("talent_id","performance_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_organizer_id_status_index" ON "bookings" USING btree ("organizer_id","status");--> statement-breakpoint
 CREATE INDEX "bookings_talent_id_status_index" ON "bookings" USING btree ("talent_id","status");--> statement-breakpoint
+CREATE INDEX "bookings_open_by_organizer" ON "bookings" USING btree ("organizer_id","performance_at","id") WHERE "bookings"."status" in ('draft', 'awaiting_signatures', 'awaiting_payment', 'confirmed', 'disputed');--> statement-breakpoint
+CREATE INDEX "bookings_open_by_act" ON "bookings" USING btree ("talent_id","performance_at","id") WHERE "bookings"."status" in ('draft', 'awaiting_signatures', 'awaiting_payment', 'confirmed', 'disputed');--> statement-breakpoint
 CREATE INDEX "bookings_talent_id_end_at_index" ON "bookings" USING btree ("talent_id","end_at");--> statement-breakpoint
 CREATE INDEX "bookings_talent_id_last_day_index" ON "bookings" USING btree ("talent_id","last_day");--> statement-breakpoint
 CREATE INDEX "bookings_rep_user_id_index" ON "bookings" USING btree ("rep_user_id");--> statement-breakpoint
@@ -614,7 +617,6 @@ CREATE INDEX "gig_marks_user_id_mark_id_index" ON "gig_marks" USING btree ("user
 CREATE INDEX "gigs_organizer_id_id_index" ON "gigs" USING btree ("organizer_id","id");--> statement-breakpoint
 CREATE INDEX "gigs_by_place" ON "gigs" USING btree ("lat_strip","lng","lat","category","currency","budget_min","budget_max","bid_deadline","first_day","last_day","start_at","id") WHERE "gigs"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "gigs_by_category_and_place" ON "gigs" USING btree ("category","lat_strip","lng","lat","currency","budget_min","budget_max","bid_deadline","first_day","last_day","start_at","id") WHERE "gigs"."status" = 'open';--> statement-breakpoint
-CREATE INDEX "notifications_user_id_id_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("user_id","once_key") WHERE "notifications"."once_key" is not null;--> statement-breakpoint
 CREATE INDEX "offers_organizer_id_id_index" ON "offers" USING btree ("organizer_id","id");--> statement-breakpoint

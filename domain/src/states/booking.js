@@ -5,6 +5,8 @@ export const UNPAID_STATUSES = ["draft", "awaiting_signatures", "awaiting_paymen
 /** Paid for and not called off: the statuses that take up an act's date. */
 export const SECURED_STATUSES = ["confirmed", "disputed", "performed", "paid_out"];
 
+export const OPEN_STATUSES = [...UNPAID_STATUSES, "confirmed", "disputed"];
+
 export const BOOKING_STATUSES = [...UNPAID_STATUSES, ...SECURED_STATUSES, "cancelled"];
 
 const PARTIES = ["organizer", "talent"];

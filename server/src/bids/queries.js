@@ -1,7 +1,7 @@
 import { toPercent } from "@talent-booking/domain/money";
 import { bidAt, bidTable } from "@talent-booking/domain/states/bid";
 import { allowedActions } from "@talent-booking/domain/states/machine";
-import { and, eq, getTableColumns, ne } from "drizzle-orm";
+import { and, eq, getTableColumns, ne, sql } from "drizzle-orm";
 import { users } from "../accounts/tables.js";
 import { publicNameOf } from "../accounts/users.js";
 import { overlapsBooking, overlapWarnings } from "../availability/labels.js";
@@ -30,7 +30,7 @@ export function selectBids(ctx) {
       talent: actSummary,
       placedByName: publicNameOf(users),
       bookingStatus: bookings.status,
-      overlaps: overlapsBooking(bids.talentId, gigs.startAt, gigs.endAt),
+      overlaps: sql`${bids.status} = 'pending' and ${overlapsBooking(bids.talentId, gigs.startAt, gigs.endAt)}`,
     })
     .from(bids)
     .innerJoin(gigs, eq(gigs.id, bids.gigId))

@@ -1,8 +1,13 @@
 import { id } from "@talent-booking/domain/schemas/fields";
-import { bookingTable, bookingTurn, UNPAID_STATUSES } from "@talent-booking/domain/states/booking";
+import {
+  bookingTable,
+  bookingTurn,
+  OPEN_STATUSES,
+  UNPAID_STATUSES,
+} from "@talent-booking/domain/states/booking";
 import { allowedActions } from "@talent-booking/domain/states/machine";
 import { MAX_EVENT_DAYS } from "@talent-booking/domain/time";
-import { and, asc, desc, eq, getTableColumns, gt, gte, lte, or, sql } from "drizzle-orm";
+import { and, asc, desc, eq, getTableColumns, gt, gte, lte, ne, or, sql } from "drizzle-orm";
 import * as z from "zod";
 import { organizerSummary } from "../accounts/organizers.js";
 import { users } from "../accounts/tables.js";
@@ -41,19 +46,21 @@ export function presentBookingRow(ctx, booking) {
   };
 }
 
+/** True of any booking still running at `moment`. It lets an index on the start skip the history. */
+const mayRunAt = (moment) =>
+  sql`${bookings.performanceAt} > ${moment}::timestamptz - interval '${sql.raw(String(MAX_EVENT_DAYS + 1))} days'`;
+
 /** The condition for each group of the Bookings list. Every booking is in exactly one. */
 export function bookingGroups(now) {
   const hasStatus = (...statuses) => isOneOf(bookings.status, statuses);
   const hasEnded = lte(bookings.endAt, now);
-  // True of anything that has not ended; it lets an index on the start skip the history.
-  const startedLately = sql`${bookings.performanceAt} > ${now}::timestamptz - interval '${sql.raw(String(MAX_EVENT_DAYS))} days'`;
   return {
     upcoming: and(
       hasStatus("confirmed", "performed", "paid_out"),
       gt(bookings.endAt, now),
-      startedLately,
+      mayRunAt(now),
     ),
-    awaiting: or(hasStatus(...UNPAID_STATUSES, "disputed"), and(hasStatus("confirmed"), hasEnded)),
+    awaiting: and(hasStatus(...OPEN_STATUSES), or(ne(bookings.status, "confirmed"), hasEnded)),
     past: or(hasStatus("cancelled"), and(hasStatus("performed", "paid_out"), hasEnded)),
   };
 }
@@ -69,8 +76,8 @@ const bookingRows = statement(
       bookingGroups(ctx.clock.now())[group],
       talentId && eq(bookings.talentId, talentId),
       status && eq(bookings.status, status),
-      from && gte(bookings.lastDay, from),
-      to && lte(bookings.firstDay, to),
+      from && and(gte(bookings.lastDay, from), mayRunAt(from)),
+      to && and(lte(bookings.firstDay, to), sql`${bookings.performanceAt} < ${to}::date + 2`),
       containsText(q, [
         bookings.title,
         bookings.venueName,

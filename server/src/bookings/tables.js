@@ -1,4 +1,4 @@
-import { BOOKING_STATUSES } from "@talent-booking/domain/states/booking";
+import { BOOKING_STATUSES, OPEN_STATUSES } from "@talent-booking/domain/states/booking";
 import { sql } from "drizzle-orm";
 import {
   boolean,
@@ -15,7 +15,15 @@ import {
 import { users } from "../accounts/tables.js";
 import { threads } from "../chat/tables.js";
 import { gigs } from "../gigs/tables.js";
-import { eventColumns, instant, money, oneOf, primaryId, textList } from "../platform/columns.js";
+import {
+  eventColumns,
+  instant,
+  isOneOf,
+  money,
+  oneOf,
+  primaryId,
+  textList,
+} from "../platform/columns.js";
 import { talents } from "../talent/tables.js";
 
 export const bookings = pgTable(
@@ -60,6 +68,12 @@ export const bookings = pgTable(
     index().on(booking.talentId, booking.performanceAt, booking.id),
     index().on(booking.organizerId, booking.status),
     index().on(booking.talentId, booking.status),
+    index("bookings_open_by_organizer")
+      .on(booking.organizerId, booking.performanceAt, booking.id)
+      .where(isOneOf(booking.status, OPEN_STATUSES)),
+    index("bookings_open_by_act")
+      .on(booking.talentId, booking.performanceAt, booking.id)
+      .where(isOneOf(booking.status, OPEN_STATUSES)),
     index().on(booking.talentId, booking.endAt),
     index().on(booking.talentId, booking.lastDay),
     index().on(booking.repUserId),
@@ -120,7 +134,7 @@ export const bookingEvents = pgTable(
     side: text().notNull(),
     actorUserId: uuid().references(() => users.id),
     details: jsonb().notNull(),
-requestKey: text(),
+    requestKey: text(),
     at: instant().notNull(),
   },
   (event) => [index().on(event.bookingId, event.id)],

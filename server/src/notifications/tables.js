@@ -1,12 +1,13 @@
 import { sql } from "drizzle-orm";
-import { index, jsonb, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { users } from "../accounts/tables.js";
-import { instant, primaryId } from "../platform/columns.js";
+import { instant } from "../platform/columns.js";
+import { defaultId } from "../platform/statements.js";
 
 export const notifications = pgTable(
   "notifications",
   {
-    id: primaryId(),
+    id: uuid().notNull().$defaultFn(defaultId),
     userId: uuid()
       .notNull()
       .references(() => users.id),
@@ -21,7 +22,7 @@ export const notifications = pgTable(
     readAt: instant(),
   },
   (notification) => [
-    index().on(notification.userId, notification.id),
+    primaryKey({ columns: [notification.userId, notification.id] }),
     index("notifications_unread")
       .on(notification.userId)
       .where(sql`${notification.readAt} is null`),

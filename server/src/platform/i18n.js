@@ -35,6 +35,20 @@ const translators = Object.fromEntries(
 
 export const translatorFor = (language) => translators[language];
 
+const templates = new Map();
+
+/** Like `t`, for long lists: finding a message costs i18next far more than filling it in. */
+export function wordQuickly(language, key, context, values) {
+  const variant = `${language} ${key} ${context} ${values.count === 1}`;
+  if (!templates.has(variant)) {
+    templates.set(
+      variant,
+      translators[language](key, { context, count: values.count, skipInterpolation: true }),
+    );
+  }
+  return i18n.services.interpolator.interpolate(templates.get(variant), values, language, {});
+}
+
 export const messagesOf = (language) => i18n.getDataByLanguage(language);
 
 /** The first language of an Accept-Language header, if we speak it. */
