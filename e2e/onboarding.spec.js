@@ -5,6 +5,7 @@ import {
   expectAccessible,
   field,
   fill,
+  fromDrawer,
   tap,
   test,
   text,
@@ -88,4 +89,24 @@ test("a profile link opened while signed out is shown after signing in", async (
   await expect(page).toHaveURL(`/act/${act.talentId}`);
   await tap(page, "Back");
   await expect(button(page, "Open menu")).toBeVisible();
+});
+
+test("acceptance check 1: a new act finishes onboarding to an empty Home and an unpublished profile", async ({
+  openAs,
+}) => {
+  const page = await openAs(null);
+  await signUpAs(page, "Talent");
+  await describeAct(page);
+  await tap(page, "Continue");
+  await tap(page, "Later");
+
+  await expect(page).toHaveURL("/home");
+  await expect(text(page, "Publish your profile")).toBeVisible();
+  await expect(text(page, "No upcoming bookings")).toBeVisible();
+  await expect(button(page, /^Pending offers\W*0/)).toBeVisible();
+  await expectAccessible(page);
+
+  await fromDrawer(page, "Profile");
+  await expect(text(page, "Velvet Hour")).toBeVisible();
+  await expect(text(page, /^Unpublished$/)).toBeVisible();
 });

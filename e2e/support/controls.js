@@ -44,6 +44,7 @@ export async function fromDrawer(page, name) {
 }
 
 export async function expectAccessible(page) {
+  await expect(page.getByRole("main").or(page.getByRole("dialog")).first()).toBeVisible();
   const { violations } = await new AxeBuilder({ page }).analyze();
   expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 }

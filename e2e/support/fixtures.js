@@ -1,7 +1,7 @@
 import { test as base, expect } from "@playwright/test";
 import { MINUTE } from "@talent-booking/domain/time";
-import { startSession } from "../../server/src/accounts/sessions.js";
 import { startMarketplace } from "../../server/test/support/marketplace.js";
+import { signedInStorage } from "./device.js";
 
 // Chromium itself logs refused and failed requests, which tests bring about on purpose.
 const NETWORK_NOISE = /status of 4\d\d|net::ERR_|^WebSocket connection to/;
@@ -21,16 +21,10 @@ export const test = base.extend({
     const contexts = [];
     const errors = [];
 
-    async function storageFor(person) {
-      const { token, refreshToken } = await startSession(market.ctx, person.id);
-      const tokens = { name: "session-tokens", value: JSON.stringify({ token, refreshToken }) };
-      return { cookies: [], origins: [{ origin: market.url, localStorage: [tokens] }] };
-    }
-
     await use(async (person, path = "/", options = {}) => {
       const context = await browser.newContext({
         baseURL: market.url,
-        storageState: person ? await storageFor(person) : undefined,
+        storageState: person ? await signedInStorage(market.ctx, market.url, person) : undefined,
         ...options,
       });
       contexts.push(context);

@@ -1,12 +1,12 @@
-import { DefaultTheme } from "@react-navigation/native";
-import { MD3LightTheme, configureFonts } from "react-native-paper";
+import { DefaultTheme as navigationDefaults } from "@react-navigation/native";
+import { DefaultTheme as paperDefaults, configureFonts } from "react-native-paper";
 import { colors, fonts } from "./tokens";
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...paperDefaults,
   fonts: configureFonts({ config: { fontFamily: fonts.medium } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...paperDefaults.colors,
     primary: colors.accentText,
     primaryContainer: colors.tint,
     background: colors.page,
@@ -19,13 +19,13 @@ export const paperTheme = {
     error: colors.danger,
     backdrop: colors.scrim,
     elevation: Object.fromEntries(
-      Object.keys(MD3LightTheme.colors.elevation).map((level) => [level, colors.card]),
+      Object.keys(paperDefaults.colors.elevation).map((level) => [level, colors.card]),
     ),
   },
 };
 
 export const navigationTheme = {
-  ...DefaultTheme,
+  ...navigationDefaults,
   colors: {
     primary: colors.accentText,
     background: colors.page,

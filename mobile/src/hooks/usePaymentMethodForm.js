@@ -1,5 +1,5 @@
 import { cardSchema, payoutAccountSchema } from "@talent-booking/domain/schemas/payments";
-import { setUpApi } from "../services/setUpApi";
+import { paymentMethodApi } from "../services/paymentMethodApi";
 import { useSchemaForm } from "./useSchemaForm";
 import { useUser } from "./useUser";
 
@@ -12,8 +12,8 @@ export function usePaymentMethodForm({ kind, talentId, ...options }) {
     schema: isCard ? cardSchema : payoutAccountSchema,
     defaultValues: { [field]: "" },
     send: isCard
-      ? setUpApi.saveCard
-      : (account) => setUpApi.savePayoutAccount(account, talentId ?? user.talentId),
+      ? paymentMethodApi.saveCard
+      : (account) => paymentMethodApi.savePayoutAccount(account, talentId ?? user.talentId),
     asksBeforeLeaving: false,
     ...options,
   });

@@ -5,12 +5,15 @@ import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 import en from "../locales/en";
 import es from "../locales/es";
+import { declareLanguage } from "./declareLanguage";
 
 const deviceLanguage = getLocales()
   .map(({ languageCode }) => languageCode)
   .find((code) => LANGUAGES.includes(code));
 
 export const i18n = createInstance();
+
+i18n.on("languageChanged", declareLanguage);
 
 i18n.use(initReactI18next).init({
   lng: deviceLanguage ?? "en",

@@ -22,7 +22,7 @@ export default function AppProviders({ children }) {
             <KeyboardProvider>
               <PaperProvider theme={paperTheme}>
                 <ThemeProvider value={navigationTheme}>
-                  <OverlayHost>{children}</OverlayHost>
+                  <OverlayHost isRoot>{children}</OverlayHost>
                 </ThemeProvider>
               </PaperProvider>
             </KeyboardProvider>

@@ -6,25 +6,26 @@ import ConfirmDialog from "./ConfirmDialog";
 import OverflowMenu from "./OverflowMenu";
 import Toast from "./Toast";
 
-const hosts = createSignal([]);
+const openSheets = createSignal([]);
 
 /** A sheet is a native window above the app, so overlays are drawn by whichever is in front. */
-export default function OverlayHost({ children }) {
+export default function OverlayHost({ isRoot = false, children }) {
   const id = useId();
-  const isInFront = useSignal(hosts).at(-1) === id;
+  const isInFront = useSignal(openSheets).at(-1) === (isRoot ? undefined : id);
   const toast = useSignal(currentToast);
   const question = useSignal(currentQuestion);
   const menu = useSignal(currentMenu);
   const isCovered = !isInFront || Boolean(question || menu);
 
   useEffect(() => {
-    hosts.set([...hosts.get(), id]);
-    return () => hosts.set(hosts.get().filter((other) => other !== id));
-  }, [id]);
+    if (isRoot) return undefined;
+    openSheets.set([...openSheets.get(), id]);
+    return () => openSheets.set(openSheets.get().filter((other) => other !== id));
+  }, [id, isRoot]);
 
   return (
     <>
-      <View style={styles.content} aria-hidden={isCovered} inert={isCovered}>
+      <View collapsable={false} style={styles.content} aria-hidden={isCovered} inert={isCovered}>
         {children}
       </View>
       {isInFront && menu ? <OverflowMenu items={menu} /> : null}

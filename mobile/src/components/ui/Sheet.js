@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, sizes, space } from "../../constants/tokens";
 import { askToDiscard } from "../../lib/askToDiscard";
+import { noFocusRing } from "../../lib/platformStyles";
 import AppText from "./AppText";
 import Column from "./Column";
 import IconButton from "./IconButton";
@@ -50,7 +51,7 @@ export default function Sheet({
               aria-hidden
               tabIndex={-1}
               onPress={close}
-              style={{ flex: 1, minHeight: top + space.xl }}
+              style={[{ flex: 1, minHeight: top + space.xl }, noFocusRing]}
             />
             <SheetPanel
               onPullDown={close}

@@ -32,24 +32,8 @@ export default {
   },
   firstAct: {
     heading: "Add your first act",
-    commission: "Your commission",
-    commissionHint: "From 0 to 50% of each fee.",
-    create: {
-      tab: "Create a profile",
-      message: "You run the profile. The performer can take it over later.",
-      action: "Add act",
-    },
-    invite: {
-      tab: "Invite by code",
-      message: "For a performer with their own profile. They see your rate before agreeing.",
-      action: "Create invitation",
-    },
-  },
-  invitation: {
-    label: "Invitation code",
-    message: "It works once, for 7 days. You can find it again under Roster.",
-    copy: "Copy link",
-    copied: "Link copied",
+    message: "You can add more, or import a spreadsheet, under Roster.",
+    invited: "Pass this code on to the performer. You can find it again under Roster.",
   },
   card: {
     title: "Save a card",

@@ -35,24 +35,8 @@ export default {
   },
   firstAct: {
     heading: "Añade tu primer artista",
-    commission: "Tu comisión",
-    commissionHint: "Del 0 al 50% de cada caché.",
-    create: {
-      tab: "Crear un perfil",
-      message: "Tú gestionas el perfil. El artista puede reclamarlo más adelante.",
-      action: "Añadir artista",
-    },
-    invite: {
-      tab: "Invitar con código",
-      message: "Para un artista con perfil propio. Verá tu comisión antes de aceptar.",
-      action: "Crear invitación",
-    },
-  },
-  invitation: {
-    label: "Código de invitación",
-    message: "Sirve una vez, durante 7 días. Lo encontrarás de nuevo en Cartera.",
-    copy: "Copiar enlace",
-    copied: "Enlace copiado",
+    message: "En Cartera puedes añadir más o importar una hoja de cálculo.",
+    invited: "Pasa este código al artista. Lo encontrarás de nuevo en Cartera.",
   },
   card: {
     title: "Guarda una tarjeta",

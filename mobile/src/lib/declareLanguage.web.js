@@ -1,0 +1,3 @@
+export function declareLanguage(language) {
+  document.documentElement.lang = language;
+}
