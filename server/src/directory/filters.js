@@ -5,7 +5,7 @@ import { travelsTo } from "../discover/geoSql.js";
 import { given } from "../discover/statementInput.js";
 import { folded } from "../platform/textSearch.js";
 import { talents } from "../talent/tables.js";
-import { reachBox, WORD_BREAKS } from "./indexing.js";
+import { acceptableFees, categoryWords, reachBox, WORD_BREAKS } from "./indexing.js";
 import { favourites } from "./tables.js";
 
 const MAX_WORDS = 8;
@@ -14,27 +14,30 @@ const hasWords = (column, name) =>
   sql`${column} @@ (select ${folded(given(name, "text"))}::tsquery)`;
 
 const city = { lat: given("lat", "float8"), lng: given("lng", "float8") };
-const reaches = (lng) => sql`${reachBox} @> box(point(${lng}, ${city.lat}))`;
 const day = given("date", "date");
 
 /**
  * Each filter's conditions, by the name of the value that turns it on. An index can answer
- * `indexed`, and `prefilter`, which only narrows the way to `costly`.
+ * `indexed`. `nearby` narrows a search by city inside the R-tree, and `costly` is checked last.
  */
 export const FILTERS = {
   nameWords: { indexed: hasWords(talents.nameWords, "nameWords") },
   nameSigns: { indexed: sql`strpos(${talents.stageName}, ${given("nameSigns", "text")}) > 0` },
   genreWords: { indexed: hasWords(talents.genreWords, "genreWords") },
-  category: { indexed: sql`${talents.categories} @> array[${given("category", "text")}]` },
+  category: {
+    indexed: sql`${talents.categories} @> array[${given("category", "text")}]`,
+    nearby: sql`${categoryWords} @@ (select ${given("category", "text")}::tsquery)`,
+  },
   maxFee: {
     indexed: sql`(${talents.feeMin} is null or (${talents.feeMin} <= ${given("maxFee", "bigint")}
       and ${talents.currency} = coalesce(${given("currency", "text")}, ${talents.currency})))`,
+    nearby: sql`${acceptableFees} @> ${given("maxFee", "bigint")}`,
   },
   userId: {
     indexed: sql`${talents.id} = any(array(select ${favourites.talentId} from ${favourites} where ${favourites.userId} = ${given("userId", "uuid")}))`,
   },
   lat: {
-    prefilter: sql`(${reaches(city.lng)} or ${reaches(sql`${city.lng} - 360 * sign(${city.lng})`)})`,
+    nearby: sql`${reachBox} @> (select box(point(${city.lng}, ${city.lat})))`,
     costly: travelsTo(talents, city),
   },
   date: { costly: sql`${availabilityOn(talents.id, { firstDay: day, lastDay: day })} = 'free'` },

@@ -21,13 +21,19 @@ export const directoryColumns = () => ({
 });
 
 // The extra kilometre keeps rounding from cutting off a city on the boundary.
-const arc = `((travel_radius_km + 1)::float8 / ${EARTH_RADIUS_KM})`;
-const halfWidth = `case when abs(radians(lat)) + ${arc} < pi() / 2 then degrees(asin(least(1, sin(${arc}) / cos(radians(lat))))) else 180 end`;
+const height = `((travel_radius_km + 1) * ${180 / Math.PI / EARTH_RADIUS_KM}::float8)`;
+// Degrees of longitude are narrowest at the circle's edge nearest a pole.
+const narrowed = `(${height} / cos(radians(least(abs(lat) + ${height}, 90))))`;
+const width = `case when abs(lng) + ${narrowed} < 180 then ${narrowed} else 360 end`;
 
-/** A box of (longitude, latitude) around all that an act travels to. It may pass ±180°. */
+/** A box of (longitude, latitude) around all that an act travels to. Over a pole or the antimeridian it takes in every longitude. */
 export const reachBox = sql.raw(
-  `box(point(lng - ${halfWidth}, lat - degrees(${arc})), point(lng + ${halfWidth}, lat + degrees(${arc})))`,
+  `box(point(lng - ${width}, lat - ${height}), point(lng + ${width}, lat + ${height}))`,
 );
+
+// Categories and fees in forms that the R-tree can hold, so that it rules acts out without reading their rows.
+export const categoryWords = sql`array_to_tsvector(categories)`;
+export const acceptableFees = sql`int8range(fee_min, null)`;
 
 export function directoryIndexes(talent) {
   const over = (name, method, ...keys) =>
@@ -39,7 +45,7 @@ export function directoryIndexes(talent) {
   return [
     over("order", "btree", talent.performedCount, talent.id),
     over("fee", "btree", talent.feeMin),
-    over("reach", "gist", reachBox),
+    over("reach", "gist", reachBox, categoryWords, acceptableFees),
     inverted("name", talent.nameWords),
     inverted("genre", talent.genreWords),
     inverted("category", talent.categories),

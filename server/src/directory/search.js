@@ -52,14 +52,18 @@ const pageFrom = (db, acts, conditions) =>
     .limit(given("pageSize", "int"));
 
 const amongLeadingActs = statement(({ db }, values) =>
-  pageFrom(db, actsInOrder(db).limit(LEADING_ACTS), conditionsOf(values, "indexed", "costly")),
+  pageFrom(
+    db,
+    actsInOrder(db).limit(sql.raw(String(LEADING_ACTS))),
+    conditionsOf(values, "indexed", "costly"),
+  ),
 );
 
 // The offset keeps the costly checks outside, where they stop once the page is full.
 const throughIndexes = statement(({ db }, values) =>
   pageFrom(
     db,
-    actsInOrder(db, conditionsOf(values, "indexed", "prefilter")).offset(sql`0`),
+    actsInOrder(db, conditionsOf(values, "indexed", values.lat && "nearby")).offset(sql`0`),
     conditionsOf(values, "costly"),
   ),
 );
