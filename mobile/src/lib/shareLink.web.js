@@ -1,8 +1,4 @@
-import { setStringAsync } from "expo-clipboard";
+import { copyText } from "./copyText";
 import { i18n } from "./i18n";
-import { showToast } from "./overlays";
 
-export async function shareLink(link) {
-  await setStringAsync(link);
-  showToast(i18n.t("profile:linkCopied"));
-}
+export const shareLink = (link) => copyText(link, i18n.t("profile:linkCopied"));

@@ -4,12 +4,8 @@ import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
 import { eventFacts } from "../../utils/eventFacts";
+import { organizerRecordText } from "../../utils/organizerRecordText";
 import { Avatar, Card, Column, Divider, Facts, Figure, LinkRow, Row, StatusPill } from "../ui";
-
-function trackRecordOf({ paidCount, cancelledCount }, t) {
-  if (paidCount + cancelledCount === 0) return t("newOrganizer");
-  return `${t("paid", { count: paidCount })} · ${t("profile:cancelled", { count: cancelledCount })}`;
-}
 
 export default function GigSummaryCard({ gig, distanceKm }) {
   const { t } = useTranslation("gigs");
@@ -48,7 +44,7 @@ export default function GigSummaryCard({ gig, distanceKm }) {
           <LinkRow
             left={<Avatar name={organizer.name} size={36} />}
             title={organizer.name}
-            subtitle={trackRecordOf(organizer, t)}
+            subtitle={organizerRecordText(organizer, t)}
           />
         </>
       ) : null}
