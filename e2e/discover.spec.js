@@ -198,3 +198,26 @@ test("All talent shows a gig once, with the acts that suit it", async ({ market,
   await expectGigs(page, ["Gala"]);
   await expect(cards(page)).toContainText(/BandVelvet HourCopper Brass · blocked$/);
 });
+
+test("scrolling loads further pages, down to the last gig", async ({ market, openAs }) => {
+  const byDistance = Array.from({ length: 45 }, (_, km) => [`Gig at ${km} km`, kmNorth(km)]);
+  await postGigs(market, Object.fromEntries(byDistance));
+  const page = await openAs(await market.talent(), "/discover");
+  await card(page, "Gig at 0 km").hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(card(page, "Gig at 44 km")).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
+test("an organizer invites a suggested act, which is told", async ({ market, openAs }) => {
+  const organizer = await market.organizer();
+  const gig = await market.postGig(organizer);
+  const act = await market.talent({ profile: { published: true, alertThreshold: null } });
+  const page = await openAs(organizer, `/gig/${gig.id}`);
+  await tap(page, "Suggested", "tab");
+  await tap(page, "Invite to bid");
+  await expect(page.getByTestId("suggested-act")).toContainText("Invited");
+  const { items } = await act.get("/notifications");
+  expect(items.map(({ title }) => title)).toEqual(["Lakeside Events invites Velvet Hour to bid"]);
+});

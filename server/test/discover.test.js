@@ -118,6 +118,14 @@ test("bookings and blocked days label gigs by the venue's date, and leave the sc
   assert.deepEqual(await titles(act, "freeOnly=true"), ["free"]);
 });
 
+test("the longest possible booking labels its first day and its last", async () => {
+  const act = await market.talent({ city: "Phoenix" });
+  await market.book({ organizer, act, gigFields: { city: "Phoenix", inDays: 10, hours: 31 * 24 } });
+  for (const inDays of [9, 10, 41, 42]) await post("Phoenix", { inDays });
+  const labels = (await search(act)).map(({ acts }) => acts[0].availability);
+  assert.deepEqual(labels, ["free", "booked", "booked", "free"]);
+});
+
 test("blocked ranges join when they touch and split when days are freed", async () => {
   const act = await market.talent({ city: "Fargo" });
   const path = `/talent/${act.talentId}/availability`;

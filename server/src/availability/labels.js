@@ -1,4 +1,5 @@
 import { SECURED_STATUSES } from "@talent-booking/domain/states/booking";
+import { MAX_EVENT_DAYS } from "@talent-booking/domain/time";
 import { sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { bookings } from "../bookings/tables.js";
@@ -16,16 +17,26 @@ const hasSecured = (talentId, condition) =>
 const sharesDays = (table, { firstDay, lastDay }) =>
   sql`${table.lastDay} >= ${firstDay} and ${table.firstDay} <= ${lastDay}`;
 
+// No event is longer than this, which keeps a look-up from reading all of an act's later bookings.
+const longestEvent = sql.raw(String(MAX_EVENT_DAYS));
+
+const bookingSharesDays = (days) =>
+  sql`${sharesDays(secured, days)} and ${secured.lastDay} <= ${days.lastDay}::date + ${longestEvent}`;
+
+const bookingOverlaps = (startAt, endAt) =>
+  sql`${secured.endAt} > ${startAt} and ${secured.performanceAt} < ${endAt}
+    and ${secured.endAt} < ${endAt}::timestamptz + ${longestEvent} * interval '24 hours'`;
+
 /** "booked", "blocked" or "free" on an event's venue dates. */
 export const availabilityOn = (talentId, days) =>
   sql`${sql`case
-  when ${hasSecured(talentId, sharesDays(secured, days))} then 'booked'
+  when ${hasSecured(talentId, bookingSharesDays(days))} then 'booked'
   when exists (select from ${blockedDays} where ${blockedDays.talentId} = ${talentId} and ${sharesDays(blockedDays, days)} offset 0) then 'blocked'
   else 'free' end`}`;
 
 /** Whether a paid booking overlaps these times. One that ends as the other starts does not. */
 export const overlapsBooking = (talentId, startAt, endAt) =>
-  sql`${hasSecured(talentId, sql`${secured.endAt} > ${startAt} and ${secured.performanceAt} < ${endAt}`)}`;
+  sql`${hasSecured(talentId, bookingOverlaps(startAt, endAt))}`;
 
 /** The warning never names the other client. */
 export const overlapWarnings = (ctx, overlaps) =>

@@ -1,8 +1,7 @@
-import { is, sql, Column } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { availabilityOn } from "../availability/labels.js";
 import { bids } from "../bids/tables.js";
 import { gigColumns } from "../gigs/queries.js";
-import { gigShape } from "../gigs/shapes.js";
 import { gigs } from "../gigs/tables.js";
 import { scoreSql } from "./scoreSql.js";
 import { act } from "./search.js";
@@ -26,14 +25,6 @@ const actsWhere = (condition) => sql`(select coalesce(json_agg(standing), '[]') 
 const mark = sql`(select ${gigMarks.mark} from ${gigMarks}
   where ${gigMarks.gigId} = ${gigs.id} and ${gigMarks.userId} = ${given("userId", "uuid")})`;
 
-// The gig is read through a subquery, where Drizzle accepts expressions but not columns.
-const gigFields = Object.fromEntries(
-  Object.keys(gigShape.shape).map((name) => {
-    const field = gigColumns[name];
-    return [name, is(field, Column) ? sql`${field}`.mapWith(field) : field];
-  }),
-);
-
 /**
  * Whole cards for `page`, a subquery of `gig_id` and `position`, in its order. Each lists the
  * search's acts that meet `actCondition`, best first.
@@ -41,13 +32,19 @@ const gigFields = Object.fromEntries(
 export const selectCards = (db, page, actCondition = sql`true`) =>
   db
     .select({
-      ...gigFields,
+      ...gigColumns,
       position: sql`page.position`,
-      mark: sql`${mark}`,
-      acts: sql`${actsWhere(actCondition)}`,
+      mark,
+      acts: actsWhere(actCondition),
     })
-    .from(
-      sql`(${page}) as page cross join lateral (select * from ${gigs} where ${gigs.id} = page.gig_id offset 0) as ${gigs}`,
+    .from(sql`(${page}) as page`)
+    .crossJoinLateral(
+      db
+        .select()
+        .from(gigs)
+        .where(eq(gigs.id, sql`page.gig_id`))
+        .limit(1)
+        .as("gigs"),
     );
 
 export const withBestScore = (card) => Object.assign(card, { score: card.acts[0]?.score ?? 0 });

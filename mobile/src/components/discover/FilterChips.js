@@ -25,7 +25,7 @@ function chosenLabels(filters, { origin }, t, format) {
     category: category && t(`category:${category}`),
     dates: from && rangeText({ firstDay: from, lastDay: to }, format),
     where: [place, maxDistanceKm && format.distance(maxDistanceKm)].filter(Boolean).join(" · "),
-    budget: minBudget && t("score.feeFrom", { fee: format.money(minBudget, budgetCurrency) }),
+    budget: minBudget && t("budget.from", { fee: format.money(minBudget, budgetCurrency) }),
   };
 }
 

@@ -5,14 +5,9 @@ import { StyleSheet } from "react-native";
 import { space } from "../../constants/tokens";
 import { useFormat } from "../../hooks/useFormat";
 import { useSearcher } from "../../hooks/useSearcher";
+import { feeRangeText } from "../../utils/feeRangeText";
 import { AppText, Card, Column, Meter, Row, TextButton } from "../ui";
 import PreferencesSheet from "./PreferencesSheet";
-
-function feeRangeText({ feeMin, feeMax, currency }, t, format) {
-  if (feeMax == null) return t("score.feeFrom", { fee: format.money(feeMin ?? 0, currency) });
-  if (feeMin == null) return t("score.feeUpTo", { fee: format.money(feeMax, currency) });
-  return format.moneyRange(feeMin, feeMax, currency);
-}
 
 /** For each part of the score, the sentence that says where its points went. */
 function reasonsFor(gig, { act, origin, distanceKm, inRadius, budgetFit }, t, format) {
@@ -24,7 +19,7 @@ function reasonsFor(gig, { act, origin, distanceKm, inRadius, budgetFit }, t, fo
       radius: format.distance(act.travelRadiusKm),
     }),
     budget: t(`score.why.${budgetFit}`, {
-      range: feeRangeText(act, t, format),
+      range: feeRangeText(act, format, t),
       gigCurrency: gig.currency,
       actCurrency: act.currency,
     }),

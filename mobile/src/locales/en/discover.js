@@ -22,6 +22,7 @@ export default {
   },
   dates: { title: "Dates", hint: "Tap a first day, then a last.", next: "Next {{count}} days" },
   budget: {
+    from: "{{fee}}+",
     title: "Minimum budget",
     label: "At least",
     hint: "Shows gigs whose budget goes this high.",
@@ -75,8 +76,6 @@ export default {
     heading: "Why it scores {{score}}",
     headingFor: "Why it scores {{score}} for {{act}}",
     parts: { category: "Category", distance: "Distance", budget: "Budget" },
-    feeFrom: "{{fee}}+",
-    feeUpTo: "up to {{fee}}",
     setFees: "Set a fee range",
     why: {
       category: "The organizer wants another category: {{category}}.",
@@ -84,8 +83,8 @@ export default {
       outside: "{{distance}} from {{place}}, outside the radius of {{radius}}.",
       noRange: "No fee range is set, so the budget earns nothing.",
       otherCurrency: "It pays in {{gigCurrency}}, and the fee range is in {{actCurrency}}.",
-      below: "The budget is below the fee range, {{range}}.",
-      above: "The budget is above the fee range, {{range}}.",
+      below: "The budget is below the fee range ({{range}}).",
+      above: "The budget is above the fee range ({{range}}).",
     },
   },
   marks: {

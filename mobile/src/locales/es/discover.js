@@ -26,6 +26,7 @@ export default {
     next: "Próximos {{count}} días",
   },
   budget: {
+    from: "{{fee}}+",
     title: "Presupuesto mínimo",
     label: "Al menos",
     hint: "Muestra los eventos cuyo presupuesto llega a esta cifra.",
@@ -79,8 +80,6 @@ export default {
     heading: "Por qué puntúa {{score}}",
     headingFor: "Por qué puntúa {{score}} para {{act}}",
     parts: { category: "Categoría", distance: "Distancia", budget: "Presupuesto" },
-    feeFrom: "{{fee}}+",
-    feeUpTo: "hasta {{fee}}",
     setFees: "Indicar una tarifa",
     why: {
       category: "El organizador busca otra categoría: {{category}}.",
@@ -88,8 +87,8 @@ export default {
       outside: "A {{distance}} de {{place}}, fuera del radio de {{radius}}.",
       noRange: "No hay tarifa indicada, así que el presupuesto no suma.",
       otherCurrency: "Se paga en {{gigCurrency}} y la tarifa está en {{actCurrency}}.",
-      below: "El presupuesto está por debajo de la tarifa, {{range}}.",
-      above: "El presupuesto está por encima de la tarifa, {{range}}.",
+      below: "El presupuesto está por debajo de la tarifa ({{range}}).",
+      above: "El presupuesto está por encima de la tarifa ({{range}}).",
     },
   },
   marks: {
