@@ -68,6 +68,7 @@ test("importing again updates what the row states, and leaves the rest", async (
     feeMin: 120000,
     bio: "Loud.",
   });
+  assert.equal((await agent.get(`/talent/${talentId}/activity`)).items.length, 1);
   const [tooHigh] = await rowsOf(agent, "Name,Category,City,Min fee\nTin Roof,band,Nashville,5000");
   assert.match(tooHigh.message, /maximum cannot be less/);
 });

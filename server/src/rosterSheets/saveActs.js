@@ -3,6 +3,7 @@ import { and, inArray, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import { placeOf } from "../cities/places.js";
 import { newId } from "../platform/columns.js";
+import { recordActivity } from "../roster/activity.js";
 import { rosterLinks } from "../roster/tables.js";
 import { linkIsActive } from "../talent/authority.js";
 import { talents } from "../talent/tables.js";
@@ -53,6 +54,12 @@ async function saveLinks(ctx, plans) {
   }
 }
 
+const profileChange = ({ talentId }) => ({
+  to: { talentId },
+  kind: "roster.profile_changed",
+  subject: { type: "act", id: talentId },
+});
+
 const isWritten = ({ outcome }) => outcome === "create" || outcome === "update";
 
 /** Writes the planned managed acts, which need nobody's approval. Returns the plans with their `talentId`. */
@@ -66,6 +73,7 @@ export async function saveActs(ctx, plans) {
     const batch = written.slice(start, start + ACTS_PER_STATEMENT);
     await saveProfiles(ctx, batch);
     await saveLinks(ctx, batch);
+    await recordActivity(ctx, batch.filter(({ current }) => current).map(profileChange));
   }
   return identified;
 }
