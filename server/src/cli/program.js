@@ -1,3 +1,4 @@
+import "./heapGrowth.js";
 import { resolve } from "node:path";
 import { json } from "node:stream/consumers";
 import { Command } from "commander";
@@ -6,6 +7,7 @@ import { restoreBackup } from "../backups/restore.js";
 import { checkGateway } from "../payments/conformance.js";
 import { loadGateway } from "../payments/gateways.js";
 import { hasDatabase } from "../platform/database/open.js";
+import { describeError } from "../platform/logging.js";
 import { OperatorError, readSettings } from "../platform/settings.js";
 import { version } from "../platform/version.js";
 import { demoSettings, prepareDemo } from "./demo.js";
@@ -105,7 +107,8 @@ export async function runCommand(args) {
     await program.parseAsync(args, { from: "user" });
   } catch (error) {
     // A failed system call, such as opening a missing file, explains itself too.
-    console.error(error instanceof OperatorError || error.syscall ? error.message : error);
+    const isExplained = error instanceof OperatorError || error.syscall;
+    console.error(isExplained ? error.message : describeError(error).stack);
     process.exitCode = 1;
   }
 }

@@ -8,6 +8,7 @@ import { dumpDatabase } from "../backups/dump.js";
 import { auditLedger } from "../payments/audit.js";
 import { connectToHolder, FolderInUse } from "../platform/database/folderLock.js";
 import { describeRefusal, Refusal } from "../platform/errors.js";
+import { describeError } from "../platform/logging.js";
 import { OperatorError } from "../platform/settings.js";
 import { withServer } from "./lifetimes.js";
 
@@ -41,7 +42,7 @@ export const answerTasks = (ctx) => async (incoming, response) => {
     const output = await TASKS[name](ctx, input);
     await pipeline(output, response.setTimeout(STALLED_READER_MS));
   } catch (error) {
-    if (!response.headersSent) response.writeHead(400).end(error.message);
+    if (!response.headersSent) response.writeHead(400).end(describeError(error).message);
   }
 };
 

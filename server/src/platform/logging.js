@@ -1,6 +1,6 @@
 // A failed query carries its parameters, and a client's error often its credentials, so only the
 // fields named here are logged.
-function describeError(error) {
+export function describeError(error) {
   const fault = error?.query && error.cause ? error.cause : error;
   const { name: type, message = String(fault), code, constraint, stack } = fault ?? {};
   return { type, message, code, constraint, query: error?.query, stack };

@@ -1,5 +1,6 @@
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
+import { OperatorError } from "../settings.js";
 import { handleOn, migrations } from "./schema.js";
 
 const MIGRATION_LOCK = 7_410_001;
@@ -31,7 +32,9 @@ export function createPool(connectionString, max) {
 }
 
 async function migrateInTurn(pool) {
-  const client = await pool.connect();
+  const client = await pool.connect().catch(({ message, code }) => {
+    throw new OperatorError(`DATABASE_URL: cannot connect to PostgreSQL: ${message || code}`);
+  });
   try {
     await client.query("select pg_advisory_lock($1)", [MIGRATION_LOCK]);
     await migrate(handleOn(client), migrations);
