@@ -524,6 +524,7 @@ CREATE TABLE "uploads" (
 	"talent_id" uuid,
 	"content_type" text NOT NULL,
 	"data" "bytea" NOT NULL,
+	"thumbnail" "bytea" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

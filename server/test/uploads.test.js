@@ -143,3 +143,12 @@ test("uploads that nothing shows are removed after a week", async () => {
   await showInGallery();
   assert.deepEqual(await statusesAfter(8), [404, 404, 200]);
 });
+
+test("a photo has a small square thumbnail, as private as the photo", async () => {
+  const url = `${await uploadPhoto(act, await phonePhoto())}?size=thumbnail`;
+  assertHas(await sharp((await fetchPhoto(act, url)).bytes).metadata(), {
+    width: 192,
+    height: 192,
+  });
+  assert.deepEqual(await statusesFor(url, stranger), [404]);
+});

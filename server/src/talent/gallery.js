@@ -22,7 +22,7 @@ async function showUploads(ctx, talentId, uploadIds) {
   if (shown.length < uploadIds.length) throw invalidField("media", "unknownUpload");
 }
 
-/** The profile columns for a gallery, in the order given. The first photo is the act's portrait. */
+/** The profile columns for a gallery, in the order given. The first photo, made small, stands for the act in lists. */
 export async function arrangeGallery(ctx, talentId, items) {
   const uploadIds = items.map(({ url }) => url.match(UPLOAD_URL)?.[1]).filter(Boolean);
   await showUploads(ctx, talentId, [...new Set(uploadIds)]);
@@ -30,5 +30,6 @@ export async function arrangeGallery(ctx, talentId, items) {
     .map((item, position) => ({ order: position, ...item }))
     .sort((a, b) => a.order - b.order)
     .map((item, order) => ({ ...item, id: newId(), order }));
-  return { media, photoUrl: media.find(({ type }) => type === "photo")?.url ?? null };
+  const portrait = media.find(({ type }) => type === "photo")?.url ?? null;
+  return { media, photoUrl: UPLOAD_URL.test(portrait) ? `${portrait}?size=thumbnail` : portrait };
 }

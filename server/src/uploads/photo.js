@@ -3,6 +3,8 @@ import sharp from "sharp";
 import { Refusal } from "../platform/errors.js";
 
 const MAX_MEGAPIXELS = 64;
+// Three pixels to a point for the largest avatar in a list.
+const THUMBNAIL_SIDE = 192;
 
 // Told by the first bytes, so that a file of any other kind never reaches a decoder.
 const READABLE = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP|.{4}ftypavi[fs])/s;
@@ -34,5 +36,6 @@ export async function cleanPhoto(file) {
     .jpeg({ quality: 82 })
     .toBuffer()
     .catch(refuseDamaged);
-  return { data, contentType: "image/jpeg" };
+  const thumbnail = await sharp(data).resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE).jpeg().toBuffer();
+  return { data, thumbnail, contentType: "image/jpeg" };
 }

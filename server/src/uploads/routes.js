@@ -36,11 +36,14 @@ export default async function uploadRoutes(app, services) {
 
   app.get("/uploads/:id", {
     config: { public: true },
-    schema: { summary: "A photo. One that is in no gallery needs its uploader or a chat member" },
-    async handler({ ctx, headers, params }, reply) {
+    schema: {
+      summary: "A photo. One that is in no gallery needs its uploader or a chat member",
+      querystring: z.object({ size: z.enum(["full", "thumbnail"]).default("full") }),
+    },
+    async handler({ ctx, headers, params, query }, reply) {
       const token = bearerToken(headers);
       const viewer = token && (await authenticate(services, token)).user;
-      const { talentId, contentType, data } = await readUpload(ctx, params.id, viewer);
+      const { talentId, contentType, data } = await readUpload(ctx, params.id, viewer, query.size);
       reply.header("cache-control", talentId ? "public, max-age=86400" : "private, no-store");
       return reply.type(contentType).send(data);
     },

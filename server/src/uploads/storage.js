@@ -33,14 +33,18 @@ export function storeUpload(ctx, photo) {
 }
 
 /** A gallery's photo is for anyone. Any other is for its uploader and the chats that it was sent to. */
-export async function readUpload(ctx, id, viewer) {
+export async function readUpload(ctx, id, viewer, size) {
   const mayBeSeen = or(
     isNotNull(uploads.talentId),
     viewer && eq(uploads.ownerUserId, viewer.id),
     viewer && exists(messagesCarrying(ctx, id, isPartyTo(viewer, threads))),
   );
   const [upload] = await ctx.db
-    .select()
+    .select({
+      talentId: uploads.talentId,
+      contentType: uploads.contentType,
+      data: size === "thumbnail" ? uploads.thumbnail : uploads.data,
+    })
     .from(uploads)
     .where(and(eq(uploads.id, id), mayBeSeen));
   return found(upload);

@@ -14,6 +14,7 @@ export const uploads = pgTable(
     talentId: uuid().references(() => talents.id),
     contentType: text().notNull(),
     data: bytes().notNull(),
+    thumbnail: bytes().notNull(),
     createdAt: instant().notNull(),
   },
   (upload) => [index().on(upload.ownerUserId), index().on(upload.talentId)],
