@@ -1,6 +1,7 @@
 import { scoreMatch } from "@talent-booking/domain/matching";
 import { and, desc, eq, sql } from "drizzle-orm";
 import { availabilityOn } from "../availability/labels.js";
+import { reachBox } from "../directory/indexing.js";
 import { gigNotice, lockOwnGig } from "../gigs/state.js";
 import { gigs } from "../gigs/tables.js";
 import { notify } from "../notifications/notify.js";
@@ -42,7 +43,7 @@ const actsSuiting = statement(({ db }, { afterScore, afterId, pageSize, ...gig }
     .from(talents)
     .where(
       and(
-        sql`${talents.published}`,
+        sql`${talents.published} and ${reachBox} @> box(point(${gig.lng}, ${gig.lat}))`,
         travelsTo(talents, gig),
         sql`(-${score}, ${talents.id}) > (-${afterScore}::float8, ${afterId})`,
       ),
