@@ -1,5 +1,6 @@
 import { createAdapter } from "@socket.io/postgres-adapter";
 import pg from "pg";
+import { queryWithBatchedNotify } from "./database/notifyBatches.js";
 import { createPool } from "./database/postgres.js";
 
 /** Lets an event emitted in one process reach sockets in the others. Answers how to stop. */
@@ -25,7 +26,7 @@ export function attachSocketAdapter(io, { engine, url }) {
     return client;
   }
 
-  const connections = { connect: openListener, query: (...args) => publisher.query(...args) };
+  const connections = { connect: openListener, query: queryWithBatchedNotify(publisher) };
   io.adapter(createAdapter(connections, { tableName: "runtime.socket_attachments" }));
 
   return async () => {
