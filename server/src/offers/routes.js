@@ -19,7 +19,8 @@ import {
   withdrawCounter,
   withdrawOffer,
 } from "./answering.js";
-import { countLiveOffers, getOffer, listOffers } from "./queries.js";
+import { countLiveOffers, listOffers } from "./lists.js";
+import { getOffer } from "./queries.js";
 import { sendOffer } from "./sending.js";
 import { offerShape } from "./shapes.js";
 

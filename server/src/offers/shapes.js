@@ -35,7 +35,10 @@ export const offerShape = eventShape.extend({
   createdAt: z.date(),
   distanceKm: z.number().describe("From the act's home"),
   inRadius: z.boolean(),
-  availability: z.string().optional().describe("Talent side only: free, booked or blocked"),
+  availability: z
+    .string()
+    .nullish()
+    .describe("Talent side only, while it is live: free, booked or blocked"),
   commissionPct: z.number().optional().describe("Talent side only"),
   talent: actSummaryShape,
   organizer: organizerShape,

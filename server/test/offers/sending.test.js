@@ -95,6 +95,14 @@ test("a representative sees the whole roster's offers, or one act's", async () =
     (await agent.get(`/offers${query}`)).items.map(({ talent }) => talent.stageName);
   assert.deepEqual(await namesIn(""), ["Velvet Hour", "Copper Brass"]);
   assert.deepEqual(await namesIn(`?talentId=${managed.talentId}`), ["Copper Brass"]);
+  for (const act of [owner, managed, managed, owner])
+    await answer(agent, await market.sendOffer(organizer, act), "decline");
+  const firstPage = await agent.get("/offers?limit=3");
+  assert.deepEqual(await namesIn(`?limit=3&cursor=${firstPage.nextCursor}`), [
+    "Copper Brass",
+    "Copper Brass",
+    "Velvet Hour",
+  ]);
   await agent.delete(`/roster/${owner.talentId}`);
   assert.deepEqual(await namesIn(`?talentId=${owner.talentId}`), []);
 });

@@ -1,6 +1,6 @@
 export default {
   tabs: { offers: "Offers", bids: "My Bids", counters: "Counters" },
-  noOffers: "No offers yet",
+  noOffers: "No offers to answer",
   publish: {
     hint: "Organizers can send offers only to a published profile.",
     action: "Go to the profile",

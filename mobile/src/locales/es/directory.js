@@ -1,5 +1,5 @@
 export default {
-  subtitle: "Busca un artista y hazle una oferta",
+  subtitle: "Busca y haz una oferta",
   search: "Buscar por nombre",
   favourites: "Favoritos",
   apply: "Ver artistas",

@@ -1,6 +1,6 @@
 export default {
   tabs: { offers: "Ofertas", bids: "Propuestas", counters: "Contraofertas" },
-  noOffers: "Aún no hay ofertas",
+  noOffers: "No hay ofertas por responder",
   publish: {
     hint: "Los organizadores solo pueden enviar ofertas a un perfil publicado.",
     action: "Ir al perfil",
