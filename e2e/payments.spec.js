@@ -124,7 +124,10 @@ test("a representative adds the missing accounts from Home, and sees gross, comm
   const booking = await market.book({ organizer, act });
   await market.goTo(booking.completesAt);
 
-  const page = await openAs(agency);
+  const page = await openAs(agency, `/booking/${booking.id}`);
+  await expect(text(page, "The payout of $800 is waiting")).toBeVisible();
+  await expect(text(page, "Your commission of $200 is waiting")).toBeVisible();
+  await tap(page, "Back");
   for (const need of [/Add a payout account.*\$800 waiting/, /Add a commission account.*\$200/]) {
     await tap(page, need);
     await saveAccount(page);

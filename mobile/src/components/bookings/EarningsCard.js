@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import PayoutLines from "../payments/PayoutLines";
 import { Card, StatusPill } from "../ui";
+import EarningsLines from "./EarningsLines";
 
 /** The talent side's payout or, until the booking is settled, what it will be. */
 export default function EarningsCard({ booking }) {
@@ -12,12 +12,10 @@ export default function EarningsCard({ booking }) {
       label={t(payout ? "payout" : "afterPerforming")}
       right={payout && <StatusPill kind="payout" status={payout.status} />}
     >
-      <PayoutLines
-        {...money}
-        gross={money.award}
-        grossLabel={t(money.award === booking.fee ? "lines.fee" : "lines.partOfFee")}
-        currency={booking.currency}
-        stageName={booking.talent.stageName}
+      <EarningsLines
+        booking={booking}
+        amount={money.award}
+        label={money.award < booking.fee ? t("lines.partOfFee") : undefined}
       />
     </Card>
   );

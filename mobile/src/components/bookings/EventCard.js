@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
 import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
-import { Avatar, Card, Divider, Facts, LinkRow, StatusPill } from "../ui";
+import { AppText, Avatar, Card, Divider, Facts, LinkRow, StatusPill } from "../ui";
 
 export default function EventCard({ booking }) {
   const { t } = useTranslation("bookings");
@@ -15,6 +15,7 @@ export default function EventCard({ booking }) {
   const { talent, organizer, performanceAt, timeZone } = booking;
   return (
     <Card label={t("event.title")} right={<StatusPill kind="booking" status={booking.status} />}>
+      <AppText variant="strong">{booking.title}</AppText>
       <Facts
         items={[
           { icon: CalendarDays, text: format.day(performanceAt, timeZone) },

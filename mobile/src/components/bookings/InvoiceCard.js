@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { chargeFor } from "../../utils/chargeLines";
-import ChargeLines from "../payments/ChargeLines";
+import InvoiceLines from "../payments/InvoiceLines";
 import { AppText, Card, StatusPill } from "../ui";
 
 /** The invoice or, while a contract is unsigned, what the organizer will be asked to pay. */
@@ -12,7 +12,7 @@ export default function InvoiceCard({ booking, invoice }) {
       label={invoice ? t("invoice", { number: invoice.number }) : t("afterSigning")}
       right={invoice && <StatusPill kind="invoice" status={invoice.status} />}
     >
-      <ChargeLines charge={invoice ?? chargeFor(booking.contract)} currency={booking.currency} />
+      <InvoiceLines charge={invoice ?? chargeFor(booking.contract)} currency={booking.currency} />
       {invoice?.cardLast4 ? (
         <AppText variant="caption">{t("cardEnding", { last4: invoice.cardLast4 })}</AppText>
       ) : null}

@@ -10,7 +10,7 @@ import { useCards } from "../../hooks/usePaymentMethods";
 import { bookingApi } from "../../services/bookingApi";
 import PaymentMethodForm from "../onboarding/PaymentMethodForm";
 import TestPaymentsNotice from "../onboarding/TestPaymentsNotice";
-import ChargeLines from "../payments/ChargeLines";
+import InvoiceLines from "../payments/InvoiceLines";
 import { Banner, Button, ChoiceChips, FieldFrame, QueryBoundary, Sheet, Spinner } from "../ui";
 import BookingWarnings from "./BookingWarnings";
 
@@ -68,7 +68,7 @@ export default function PaySheet({ booking, onClose }) {
         />
       }
     >
-      <ChargeLines charge={invoice} currency={currency} />
+      <InvoiceLines charge={invoice} currency={currency} />
       <BookingWarnings booking={booking} />
       {wasDeclined ? (
         <Banner

@@ -3,16 +3,14 @@ import { useTranslation } from "react-i18next";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useUser } from "../../hooks/useUser";
 import { bookingApi } from "../../services/bookingApi";
-import { chargeFor } from "../../utils/chargeLines";
 import BookingWarnings from "../bookings/BookingWarnings";
-import ChargeLines from "../payments/ChargeLines";
-import PayoutLines from "../payments/PayoutLines";
 import { Button, CheckboxField, Form, Sheet, TextField } from "../ui";
+import PriceLines from "./PriceLines";
 
 export default function SignSheet({ booking, onClose }) {
   const { t } = useTranslation("contracts");
   const isOrganizer = useUser().role === "organizer";
-  const { contract, currency, talent } = booking;
+  const { contract, talent } = booking;
   const { version } = contract;
   const party = isOrganizer ? booking.organizer.name : talent.stageName;
   const form = useSchemaForm({
@@ -31,16 +29,7 @@ export default function SignSheet({ booking, onClose }) {
       footer={<Button grow label={t("sign.action")} busy={form.busy} onPress={form.submit} />}
     >
       <BookingWarnings booking={booking} />
-      {isOrganizer ? (
-        <ChargeLines charge={chargeFor(contract)} currency={currency} />
-      ) : (
-        <PayoutLines
-          {...booking.money}
-          gross={contract.fee}
-          currency={currency}
-          stageName={talent.stageName}
-        />
-      )}
+      <PriceLines booking={booking} terms={contract} />
       <Form form={form}>
         <TextField name="name" label={t("sign.name")} autoComplete="name" autoCapitalize="words" />
         <CheckboxField name="agreed" label={t("sign.agree")} />

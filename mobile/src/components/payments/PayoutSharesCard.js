@@ -29,7 +29,7 @@ export default function PayoutSharesCard({ payout, isOnRoster }) {
         <Row spread wrap>
           {figure("gross")}
           {figure("commission")}
-          {figure("net", { color: "accentText", align: "flex-end" })}
+          {figure("net", { color: "accentText" })}
         </Row>
       </ListCard>
       <PayoutPrompt key={payout.id} payout={payout} commissionOnly={!isOnRoster} />

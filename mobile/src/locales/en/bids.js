@@ -8,8 +8,6 @@ export default {
     youTakeHome: "You take home",
     takesHome: "{{act}} takes home",
     fee: "Performance fee",
-    platformFee: "Platform fee, {{rate}}",
-    total: "Total",
   },
   answer: {
     unseen: "Sent. The organizer has not seen it yet.",

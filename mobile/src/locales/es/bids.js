@@ -8,8 +8,6 @@ export default {
     youTakeHome: "Recibes",
     takesHome: "{{act}} recibe",
     fee: "Caché",
-    platformFee: "Tarifa de la plataforma, {{rate}}",
-    total: "Total",
   },
   answer: {
     unseen: "Enviada. El organizador aún no la ha visto.",

@@ -4,7 +4,7 @@ import { chargeLines } from "../../utils/chargeLines";
 import { MoneyLines } from "../ui";
 
 /** What the organizer pays. `charge` is an invoice, or what `chargeFor` gives. */
-export default function ChargeLines({ charge, currency }) {
+export default function InvoiceLines({ charge, currency }) {
   const { t } = useTranslation("payments");
   return (
     <MoneyLines
