@@ -14,6 +14,7 @@ import {
   tap,
   test,
   text,
+  toast,
 } from "./support/index.js";
 
 async function openChat(market) {
@@ -209,4 +210,26 @@ test("older messages load on scrolling up", async ({ market, openAs }) => {
     await page.mouse.wheel(0, -1500);
     await expect(bubble(page, "Note 1.")).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [100] });
+});
+
+test("a representative who was removed while offline loses the chat, and is told", async ({
+  market,
+  openAs,
+}) => {
+  const { act, path, organizerSays, stored } = await openChat(market);
+  const agent = await market.representative();
+  const { inviteCode } = await agent.post("/roster/invites", { commissionPct: 10 });
+  await act.post(`/roster/invites/${inviteCode}/accept`);
+  await organizerSays("For the act's side");
+  const page = await openAs(agent, path);
+  await expect(bubble(page, "For the act's side")).toBeVisible();
+
+  await page.context().setOffline(true);
+  await say(page, "On it");
+  await act.delete(`/roster/${act.talentId}`);
+  await page.context().setOffline(false);
+  await expect(toast(page)).toContainText("you are no longer in that chat");
+  await expect(text(page, "This isn't available")).toBeVisible();
+  await expect(page.getByTestId("message")).toHaveCount(0);
+  expect(await stored()).toEqual(["For the act's side"]);
 });

@@ -11,6 +11,7 @@ import {
 } from "../store/chatQueue";
 import { i18n } from "./i18n";
 import { cacheMessage } from "./messageCache";
+import { showToast } from "./overlays";
 import { socket } from "./socket";
 
 const RETRY_MS = 3000;
@@ -25,7 +26,12 @@ const change = ({ senderId, clientTempId }, changes) =>
 
 function refuse(queued, error) {
   if (!error.code || PASSING_FAULTS.includes(error.code)) throw error;
-  change(queued, { refusal: Object.values(error.fields ?? {})[0] ?? error.message });
+  if (error.code !== "not_found") {
+    return change(queued, { refusal: Object.values(error.fields ?? {})[0] ?? error.message });
+  }
+  // With the thread gone, there is no bubble left to say so.
+  showToast(i18n.t("chat:threadLost"), { tone: "failed" });
+  return store.dispatch(messageDequeued(queued));
 }
 
 async function uploadPhoto(queued) {

@@ -18,6 +18,7 @@ export default {
   photo: "Photo",
   openPhoto: "Open the photo",
   photoGone: "This photo is no longer on the device. Choose it again.",
+  threadLost: "A message was not sent: you are no longer in that chat.",
   removed: "Message removed",
   typing: "{{name}} is typing…",
   today: "Today",

@@ -19,6 +19,7 @@ export default {
   photo: "Foto",
   openPhoto: "Abrir la foto",
   photoGone: "Esta foto ya no está en el dispositivo. Vuelve a elegirla.",
+  threadLost: "No se envió un mensaje: ya no estás en ese chat.",
   removed: "Mensaje eliminado",
   typing: "{{name}} está escribiendo…",
   today: "Hoy",
