@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { openScreen } from "../lib/navigation";
 import { showToast } from "../lib/overlays";
 import { PushService } from "../lib/pushService";
-import { refreshQueries } from "../lib/queryClient";
+import { refreshQueriesSoon } from "../lib/queryClient";
 import { pathOfSubject } from "../utils/pathOfSubject";
 
 /** Shows each notification as a toast that opens its subject, unless that is already on screen. */
@@ -13,7 +13,7 @@ export function usePushNotifications() {
   useEffect(
     () =>
       PushService.onNotification(({ title, body, subject }) => {
-        refreshQueries();
+        refreshQueriesSoon();
         const path = pathOfSubject(subject);
         if (path === pathname) return;
         showToast(title, { tone: "info", detail: body, onPress: () => openScreen(path) });

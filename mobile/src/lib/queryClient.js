@@ -2,6 +2,8 @@ import { DAY } from "@talent-booking/domain/time";
 import { QueryClient, focusManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 
+const BURST_MS = 100;
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
@@ -14,4 +16,21 @@ export const queryClient = new QueryClient({
 AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
 
 /** Marks everything stale. Only the focused screen's queries fetch again at once. */
-export const refreshQueries = () => queryClient.invalidateQueries();
+export async function refreshQueries() {
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({ fetchStatus: "fetching", predicate: ({ state }) => state.data === undefined });
+  await queryClient.invalidateQueries();
+  // A first load is not restarted, and may have read the server just before the change.
+  await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
+}
+
+let refreshTimer = null;
+
+/** For events, which come in bursts. */
+export function refreshQueriesSoon() {
+  refreshTimer ??= setTimeout(() => {
+    refreshTimer = null;
+    refreshQueries();
+  }, BURST_MS);
+}

@@ -1,0 +1,45 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import * as SecureStore from "expo-secure-store";
+import { api } from "../src/lib/api";
+import { fireNotification } from "../src/lib/pushService";
+import { readTokens, writeTokens } from "../src/lib/tokenStore";
+import { launch } from "./support/app";
+
+const press = async (name, role = "button") =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+const tokenExpiringIn = (seconds) =>
+  `e30.${btoa(JSON.stringify({ exp: Date.now() / 1000 + seconds }))}.unsigned`;
+
+test("the demo's one-tap sign-in leads Home, and keeps the token in the keychain", async () => {
+  await launch();
+  await press(/Try as an organizer/);
+  expect(await screen.findByRole("tab", { name: "Gigs" })).toBeTruthy();
+  expect(screen.queryByRole("tab", { name: "Discover" })).toBeNull();
+  expect(SecureStore.getItem("session-tokens")).toContain(readTokens().refreshToken);
+});
+
+test("a pushed notification shows, and a tap opens its subject", async () => {
+  await launch("talent");
+  const subject = { type: "payments" };
+  await act(async () => fireNotification({ title: "Payout sent", body: "$800", subject }));
+  await press(/Payout sent/);
+  expect(await screen.findByRole("heading", { name: "Payments" })).toBeTruthy();
+});
+
+test("a token near its end is renewed early, once for all callers", async () => {
+  await launch("talent");
+  const { refreshToken } = readTokens();
+  writeTokens({ token: tokenExpiringIn(30), refreshToken });
+  const users = await act(() => Promise.all([api.get("/me"), api.get("/me")]));
+  expect(users.map(({ role }) => role)).toEqual(["talent", "talent"]);
+  expect(readTokens().refreshToken).not.toBe(refreshToken);
+});
+
+test("a session that the server refuses returns to Welcome", async () => {
+  await launch("talent");
+  writeTokens({ token: tokenExpiringIn(600), refreshToken: "revoked" });
+  await act(() => expect(api.get("/me")).rejects.toMatchObject({ status: 401 }));
+  await waitFor(() => screen.getByRole("button", { name: "Create account" }));
+  expect(readTokens()).toBeNull();
+});
