@@ -1,9 +1,11 @@
+import DateTimePicker from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as SecureStore from "expo-secure-store";
+import { Platform } from "react-native";
 import { api } from "../src/lib/api";
 import { fireNotification } from "../src/lib/pushService";
 import { readTokens, writeTokens } from "../src/lib/tokenStore";
-import { launch } from "./support/app";
+import { launch, visit } from "./support/app";
 
 const press = async (name, role = "button") =>
   fireEvent.press(await screen.findByRole(role, { name }));
@@ -42,4 +44,24 @@ test("a session that the server refuses returns to Welcome", async () => {
   await act(() => expect(api.get("/me")).rejects.toMatchObject({ status: 401 }));
   await waitFor(() => screen.getByRole("button", { name: "Create account" }));
   expect(readTokens()).toBeNull();
+});
+
+async function pick(label, wallClock) {
+  await press(label);
+  fireEvent(
+    screen.UNSAFE_getByType(DateTimePicker),
+    "change",
+    { type: "set" },
+    new Date(`${wallClock}Z`),
+  );
+  if (Platform.OS === "ios") await press("Done");
+}
+
+test("the native pickers enter venue time, and an early end is the next day", async () => {
+  await launch("organizer");
+  await visit("/gig/new");
+  await pick("Date", "2037-06-12T12:00");
+  await pick("Start time", "2037-01-01T22:00");
+  await pick("End time", "2037-01-01T02:00");
+  expect(screen.getByText("Fri, Jun 12, 2037 · 10:00 PM–2:00 AM CDT")).toBeTruthy();
 });

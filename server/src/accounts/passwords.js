@@ -7,8 +7,8 @@ import { findUserByEmail } from "./users.js";
 
 const GUESSES_PER_ADDRESS = { name: "password", max: 20, seconds: 900 };
 
-// OWASP's recommended setting for Argon2id.
-const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
+// Of OWASP's equivalent settings for Argon2id, the one with least memory: each worker thread keeps it.
+const COST = { memoryCost: 7 * 1024, timeCost: 5, parallelism: 1 };
 
 // Keyboards differ in how they encode an accented letter.
 export const hashPassword = (password) => argon2.hash(password.normalize("NFKC"), COST);

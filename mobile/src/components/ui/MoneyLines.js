@@ -5,12 +5,14 @@ import AppText from "./AppText";
 import Column from "./Column";
 import Row from "./Row";
 
+const SIGNS = { "+": "+\u00a0", "-": "−\u00a0" };
+
 /** Lines are `{ label, amount }`, optionally with `sign` "+" or "-", or `{ label, text }`. */
 export default function MoneyLines({ currency, lines = [], total }) {
   const format = useFormat();
   const shown = lines.filter(Boolean);
   const textOf = ({ text, amount, sign }) =>
-    text ?? `${{ "+": "+ ", "-": "− " }[sign] ?? ""}${format.money(amount, currency)}`;
+    text ?? `${SIGNS[sign] ?? ""}${format.money(amount, currency)}`;
   return (
     <Column gap={space.sm}>
       {shown.map((line) => (
