@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { DAY } from "@talent-booking/domain/time";
 import { offersOf } from "../server/src/demo/offers.js";
 import { represent } from "../server/src/demo/representation.js";
+import { sheet } from "./support/bookings.js";
 import {
   button,
   chooseCity,
@@ -15,8 +16,6 @@ import {
   test,
   text,
 } from "./support/index.js";
-
-const sheet = (page) => page.getByRole("dialog");
 
 const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 
@@ -140,6 +139,19 @@ test("a performer takes over a managed act from its link, and is then removed", 
   await fromMenu(agents, "Remove from roster");
   await confirmWith(agents, "Remove");
   await expect(text(agents, "Your roster is empty")).toBeVisible();
+});
+
+test("a managed act with a live booking cannot be removed, and the agent is shown why", async ({
+  market,
+  openAs,
+}) => {
+  const act = await market.managedAct(await market.representative());
+  await market.book({ organizer: await market.organizer(), act, to: "draft" });
+  const page = await openAs(act, `/roster/${act.talentId}`);
+  await fromMenu(page, "Remove from roster");
+  await expect(text(page, "This act has live bookings.")).toBeVisible();
+  await confirmWith(page, "See its bookings");
+  await expect(page.getByRole("tab", { name: "Awaiting action 1" })).toBeVisible();
 });
 
 test("the calendar marks a clash, and its feed lasts until it is revoked", async ({

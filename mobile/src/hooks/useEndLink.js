@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { askToConfirm, showToast } from "../lib/overlays";
+import { openScreen } from "../lib/navigation";
+import { askToConfirm } from "../lib/overlays";
 import { rosterApi } from "../services/rosterApi";
+import { useActingFor } from "./useActingFor";
 import { useCommand } from "./useCommand";
 import { useUser } from "./useUser";
 
@@ -19,16 +21,30 @@ function consequencesOf(preview, side) {
 export function useEndLink({ talentId, name, onEnded }) {
   const { t } = useTranslation("roster");
   const isOwner = useUser().role === "talent";
+  const { choose } = useActingFor();
   const preview = useCommand(rosterApi.previewRemoval);
   const end = useCommand(rosterApi.remove, {
     successMessage: t(isOwner ? "ending.left" : "ending.removed", { name }),
     onSuccess: onEnded,
   });
 
+  async function explain({ code, message }) {
+    const place = code === "act_has_bookings" ? "bookings" : "payments";
+    const wantsToSee = await askToConfirm({
+      title: t("ending.notYet", { name }),
+      message,
+      confirmLabel: t(`ending.see.${place}`),
+      cancelLabel: t("common:close"),
+    });
+    if (!wantsToSee) return;
+    choose(talentId);
+    openScreen(`/${place}`);
+  }
+
   async function run() {
     const stakes = await preview.run(talentId);
     if (!stakes) return;
-    if (stakes.obstacle) return showToast(stakes.obstacle.message, { tone: "failed" });
+    if (stakes.obstacle) return explain(stakes.obstacle);
     const side = isOwner ? "leave" : stakes.managed ? "managed" : "remove";
     const agreed = await askToConfirm({
       title: t(`ending.${side}.title`, { name }),

@@ -47,7 +47,7 @@ export default function MonthlyChart({ totals: { months, currency } }) {
   const [chosen, setChosen] = useState(latest);
   const highest = Math.max(...months.map(({ gross }) => gross));
   const showLatest = (width) =>
-    scroller.current.scrollTo({ x: (width / months.length) * (latest - 5), animated: false });
+    scroller.current.scrollTo({ x: (width / months.length) * (latest - 4), animated: false });
 
   const key = (
     <Row gap={space.md}>

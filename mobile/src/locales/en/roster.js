@@ -110,7 +110,7 @@ export default {
       "With a claim code, the performer takes over this profile when they sign up. Its bookings stay, and you still represent it.",
     create: "Create a claim code",
     haveCode: "I have a code from my agency",
-    haveCodeHint: "Take over the profile that they made for you.",
+    haveCodeHint: "Take over the profile they made.",
     takeOver: "Take over {{name}}",
     madeBy: "{{agency}} made this profile for you.",
     terms:
@@ -170,6 +170,8 @@ export default {
   },
   activity: { byYou: "Done by you", forYou: "Done for you", earlier: "Show earlier" },
   ending: {
+    notYet: "{{name}} cannot be removed yet",
+    see: { bookings: "See its bookings", payments: "See its payouts" },
     removed: "{{name}} is off your roster",
     left: "{{name}} no longer represents you",
     managed: {

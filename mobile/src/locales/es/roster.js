@@ -173,6 +173,8 @@ export default {
   },
   activity: { byYou: "Hecho por ti", forYou: "Hecho en tu nombre", earlier: "Ver anteriores" },
   ending: {
+    notYet: "Aún no puedes quitar a {{name}}",
+    see: { bookings: "Ver sus reservas", payments: "Ver sus cobros" },
     removed: "{{name}} ya no está en tu cartera",
     left: "{{name}} ya no te representa",
     managed: {
