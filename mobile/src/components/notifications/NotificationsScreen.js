@@ -26,7 +26,7 @@ export default function NotificationsScreen() {
   return (
     <Screen
       title={t("common:places.notifications")}
-      subtitle={unread > 0 ? t("unread", { count: unread }) : t("allRead")}
+      subtitle={unread > 0 ? t("unread", { number: unread > 99 ? "99+" : unread }) : t("allRead")}
       right={
         unread > 0 && (
           <IconButton icon={CheckCheck} label={t("markAll")} onPress={markAllRead.run} />

@@ -1,5 +1,5 @@
 export default {
-  unread: "{{count}} unread",
+  unread: "{{number}} unread",
   allRead: "Nothing unread",
   new: "Unread",
   markAll: "Mark all as read",

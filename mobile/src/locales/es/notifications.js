@@ -1,5 +1,5 @@
 export default {
-  unread: "{{count}} sin leer",
+  unread: "{{number}} sin leer",
   allRead: "Todo leído",
   new: "Sin leer",
   markAll: "Marcar todo como leído",
