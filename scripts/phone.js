@@ -1,8 +1,9 @@
 import { once } from "node:events";
 import { join } from "node:path";
-import { launch, root } from "./run.js";
+import { launch, root, stopWithParent } from "./run.js";
 import { installDependencies } from "./setUp.js";
 
+stopWithParent();
 await installDependencies();
 
 const port = process.env.PORT || "3000";

@@ -20,3 +20,9 @@ export async function run(command, args, options) {
   const [code, signal] = await once(launch(command, args, options), "exit");
   if (code !== 0) throw new Error(`${command} ${args[0]} ended with ${signal ?? code}.`);
 }
+
+/** A signal sent to npm ends only the shell that started this process, which would then linger. */
+export function stopWithParent() {
+  const parent = process.ppid;
+  setInterval(() => process.ppid !== parent && process.kill(process.pid), 200).unref();
+}
