@@ -32,7 +32,7 @@ function serviceRoutes(app) {
     },
     async ({ ctx }) => {
       const answer = Promise.resolve(ctx.db.execute(sql`select 1`));
-await pTimeout(answer, { milliseconds: HEALTHY_WITHIN_MS }).catch(() => {
+      await pTimeout(answer, { milliseconds: HEALTHY_WITHIN_MS }).catch(() => {
         throw new Refusal(503, "database_unavailable");
       });
       return DONE;

@@ -32,7 +32,7 @@ export async function createServer({ settings, database, clock = systemClock, ga
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
-requestTimeout: SEND_REQUEST_WITHIN_MS,
+    requestTimeout: SEND_REQUEST_WITHIN_MS,
     frameworkErrors: answerError,
   });
   const sockets = createSocketServer(app.server);

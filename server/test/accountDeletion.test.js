@@ -29,7 +29,11 @@ async function tablesMentioning(text) {
 
 async function say(person, { threadId }, text) {
   const socket = await market.connect(person);
-  const message = await socket.emitWithAck("message:send", { threadId, clientTempId: threadId, text });
+  const message = await socket.emitWithAck("message:send", {
+    threadId,
+    clientTempId: threadId,
+    text,
+  });
   assert.equal(message.text, text);
 }
 

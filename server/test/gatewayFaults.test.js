@@ -99,9 +99,17 @@ test("paying against an edit or a cancellation charges the current invoice, or n
 
 test("a cancellation repeated with its key, even at once, succeeds and refunds once", async () => {
   const { id } = await book();
-  const cancel = () => organizer.attempt.post(`/bookings/${id}/cancel`, { refund: 105_000 }, { "idempotency-key": "d" });
+  const cancel = () =>
+    organizer.attempt.post(
+      `/bookings/${id}/cancel`,
+      { refund: 105_000 },
+      { "idempotency-key": "d" },
+    );
   assert.deepEqual(await statusesOf([cancel(), cancel()]), [200, 200]);
-  assert.deepEqual(gateway.moved(id), [["charge", 105_000], ["refund", 105_000]]);
+  assert.deepEqual(gateway.moved(id), [
+    ["charge", 105_000],
+    ["refund", 105_000],
+  ]);
 });
 
 test("a payout whose answer was lost stays in transit, and is made once", async () => {

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
+import { setTimeout } from "node:timers/promises";
 import { DAY, HOUR } from "@talent-booking/domain/time";
 import { assertHas, assertRefused, statusesOf } from "./support/assertions.js";
 import { cityNamed } from "./support/marketplace.js";
@@ -268,6 +269,32 @@ describe("races", () => {
       ]),
       [200, 409],
     );
+  });
+
+  test("no bid stays pending on a gig that was cancelled, or for an act that was removed, at that moment", async () => {
+    for (let round = 0; round < 16; round++) {
+      const [gig, managed] = [await market.postGig(organizer), await market.managedAct(agency)];
+      const undo = () =>
+        round % 2
+          ? organizer.post(`/gigs/${gig.id}/cancel`)
+          : agency.delete(`/roster/${managed.talentId}`);
+      const [{ status }] = await Promise.all([
+        setTimeout(round / 2).then(() => tryBid(managed, gig, 5000)),
+        undo(),
+      ]);
+      assert.ok([200, 403, 409].includes(status));
+      assert.equal((await organizer.get(`/gigs/${gig.id}`)).pendingCount, 0);
+    }
+  });
+
+  test("placing a bid answers exactly what reading it does", async () => {
+    const bid = await market.bid(
+      roster[0],
+      await market.postGig(organizer, { city: "Round Rock" }),
+      5000,
+      "Hello",
+    );
+    assert.deepEqual(await agency.get(`/bids/${bid.id}`), bid);
   });
 
   test("ten bids on one slot accepted at once make one booking", async () => {

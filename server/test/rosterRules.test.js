@@ -15,16 +15,23 @@ it("reads a code in any case, with any spacing or dash, or from its link", () =>
     }),
     { seed: 6 },
   );
-  for (const typed of ["", "K7M2-QX9", "K7M2-QX9DD", "K7M2-QX9Ñ"]) assert.equal(readCode(typed), null);
+  for (const typed of ["", "K7M2-QX9", "K7M2-QX9DD", "K7M2-QX9Ñ"])
+    assert.equal(readCode(typed), null);
 });
 
 it("cuts a period into months by the clocks of its zone", () => {
-  assert.deepEqual(monthSpan("2028-03-31", { shift: -1 }), { from: "2028-02-01", to: "2028-02-29" });
-  assert.deepEqual(monthsOf({ from: "2027-10-15", to: "2027-11-30", timeZone: "America/Chicago" }), {
-    months: [
-      { month: "2027-10", startsAt: new Date("2027-10-15T05:00Z") },
-      { month: "2027-11", startsAt: new Date("2027-11-01T05:00Z") },
-    ],
-    endsAt: new Date("2027-12-01T06:00Z"),
+  assert.deepEqual(monthSpan("2028-03-31", { shift: -1 }), {
+    from: "2028-02-01",
+    to: "2028-02-29",
   });
+  assert.deepEqual(
+    monthsOf({ from: "2027-10-15", to: "2027-11-30", timeZone: "America/Chicago" }),
+    {
+      months: [
+        { month: "2027-10", startsAt: new Date("2027-10-15T05:00Z") },
+        { month: "2027-11", startsAt: new Date("2027-11-01T05:00Z") },
+      ],
+      endsAt: new Date("2027-12-01T06:00Z"),
+    },
+  );
 });

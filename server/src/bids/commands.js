@@ -1,28 +1,21 @@
-import { scoreMatch } from "@talent-booking/domain/matching";
-import { formatMoney } from "@talent-booking/domain/money";
-import { highestBid } from "@talent-booking/domain/schemas/bids";
 import { bidAt, bidTable } from "@talent-booking/domain/states/bid";
 import { and, eq } from "drizzle-orm";
 import { createBooking } from "../bookings/creation.js";
-import { requireNoSlot } from "../gigs/slots.js";
-import { gigNotice, lockGig } from "../gigs/state.js";
+import { lockGig } from "../gigs/state.js";
 import { gigs } from "../gigs/tables.js";
 import { notify } from "../notifications/notify.js";
 import { newId } from "../platform/columns.js";
 import { transact } from "../platform/context.js";
-import { conflict, found, invalidField } from "../platform/errors.js";
+import { conflict, found } from "../platform/errors.js";
 import { firstRow, updateById } from "../platform/statements.js";
 import { requireTransition } from "../platform/transitions.js";
 import { requireAct, sideOf } from "../talent/authority.js";
 import { talents } from "../talent/tables.js";
+import { bidNotice, commitment } from "./commitment.js";
 import { visibleBids } from "./queries.js";
 import { bids } from "./tables.js";
 
 const BID = { table: bidTable, noun: "bid" };
-
-const insertBid = firstRow(({ db }, bid) =>
-  db.insert(bids).values(bid).onConflictDoNothing().returning({ id: bids.id }),
-);
 
 const updateBid = updateById(bids);
 
@@ -39,60 +32,7 @@ const lockRow = firstRow(({ db }, { id }) =>
   db.select().from(bids).where(eq(bids.id, id)).for("no key update"),
 );
 
-/** The columns set whenever the talent side commits to an amount. */
-function commitment(ctx, act, gig, amount) {
-  if (amount > highestBid(gig))
-    throw invalidField("amount", "bidTooHigh", {
-      max: formatMoney(highestBid(gig), gig.currency, ctx.language),
-    });
-  const { score, distanceKm } = scoreMatch(act, gig);
-  return {
-    amount,
-    score,
-    distanceKm,
-    placedByUserId: ctx.user.id,
-    repUserId: act.repUserId,
-    commissionBp: act.commissionBp,
-  };
-}
-
-function tellBothSides(ctx, kind, { gig, talentId, stageName, amount, note }) {
-  return notify(
-    ctx,
-    gigNotice(
-      gig,
-      kind,
-      { organizerId: gig.organizerId, talentId },
-      { act: stageName, amount, note },
-    ),
-  );
-}
-
-export function placeBid(ctx, gigId, { talentId, amount, message }) {
-  return transact(ctx, async (ctx) => {
-    // Shared, so that bids do not wait for each other, only for a change to the gig.
-    const gig = await lockGig(ctx, gigId, { shared: true });
-    const act = await requireAct(ctx, talentId, { lock: true });
-    if (gig.status !== "open") throw conflict("bidding_closed");
-    await requireNoSlot(ctx, gig, act.id);
-    const bid = await insertBid(ctx, {
-      gigId,
-      talentId: act.id,
-      message,
-      currency: gig.currency,
-      ...commitment(ctx, act, gig, amount),
-      createdAt: ctx.clock.now(),
-    });
-    if (!bid) throw conflict("already_bid");
-    await tellBothSides(ctx, "bids.placed", {
-      gig,
-      talentId: act.id,
-      stageName: act.stageName,
-      amount,
-    });
-    return bid.id;
-  });
-}
+const tellBothSides = (ctx, kind, bid) => notify(ctx, bidNotice(kind, bid));
 
 /** Locks the bid's gig, reads the bid again, and checks `action` against the state table. */
 async function lockBidFor(ctx, id, action) {

@@ -7,6 +7,7 @@ import { publicNameOf } from "../accounts/users.js";
 import { overlapsBooking, overlapWarnings } from "../availability/labels.js";
 import { bookings } from "../bookings/tables.js";
 import { gigs } from "../gigs/tables.js";
+import { pickColumns } from "../platform/columns.js";
 import { found } from "../platform/errors.js";
 import { newestFirstList } from "../platform/paging.js";
 import { firstRow, statement } from "../platform/statements.js";
@@ -19,14 +20,24 @@ import { bids } from "./tables.js";
 export const visibleBids = (user) =>
   user.role === "organizer" ? eq(gigs.organizerId, user.id) : mayActFor(user, bids.talentId);
 
-const { id, title, startAt, endAt, timeZone, venueName, city, bidDeadline, status } =
-  getTableColumns(gigs);
+export const gigOfBid = pickColumns(
+  gigs,
+  "id",
+  "title",
+  "startAt",
+  "endAt",
+  "timeZone",
+  "venueName",
+  "city",
+  "bidDeadline",
+  "status",
+);
 
 export function selectBids(ctx) {
   return ctx.db
     .select({
       ...getTableColumns(bids),
-      gig: { id, title, startAt, endAt, timeZone, venueName, city, bidDeadline, status },
+      gig: gigOfBid,
       talent: actSummary,
       placedByName: publicNameOf(users),
       bookingStatus: bookings.status,

@@ -13,15 +13,9 @@ import { bookingShape } from "../bookings/shapes.js";
 import { commandsOn } from "../platform/commandRoutes.js";
 import { pageQuery, pageShape } from "../platform/paging.js";
 import { ok } from "../platform/shapes.js";
-import {
-  acceptBid,
-  declineBid,
-  placeBid,
-  reviseBid,
-  shortlistBid,
-  withdrawBid,
-} from "./commands.js";
+import { acceptBid, declineBid, reviseBid, shortlistBid, withdrawBid } from "./commands.js";
 import { listGigBids } from "./onGig.js";
+import { placeBid } from "./placing.js";
 import { getBid, listMyBids } from "./queries.js";
 import { bidShape } from "./shapes.js";
 
@@ -46,7 +40,7 @@ export default function bidRoutes(app) {
   app.post("/gigs/:id/bids", {
     config: { roles: TALENT_SIDE },
     schema: { summary: "Place a bid", body: bidSchema, response: ok(bidShape) },
-    handler: async ({ ctx, params, body }) => getBid(ctx, await placeBid(ctx, params.id, body)),
+    handler: ({ ctx, params, body }) => placeBid(ctx, params.id, body),
   });
 
   app.get("/bids", {

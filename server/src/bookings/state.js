@@ -67,7 +67,9 @@ export async function recordEvent(ctx, booking, { action, side = sideOf(ctx.user
     status: booking.status,
     side,
     actorUserId: side === "system" ? null : ctx.user.id,
-    details, requestKey: ctx.requestKey, at: ctx.clock.now(),
+    details,
+    requestKey: ctx.requestKey,
+    at: ctx.clock.now(),
   });
 }
 
@@ -96,4 +98,8 @@ export const tellParties = (ctx, booking, kind, values) =>
 
 /** Whether this very request, sent earlier with the same Idempotency-Key, has already taken effect. */
 export const tookEffect = async (ctx, bookingId) =>
-  Boolean(ctx.requestKey) && (await ctx.db.$count(bookingEvents, and(eq(bookingEvents.bookingId, bookingId), eq(bookingEvents.requestKey, ctx.requestKey)))) > 0;
+  Boolean(ctx.requestKey) &&
+  (await ctx.db.$count(
+    bookingEvents,
+    and(eq(bookingEvents.bookingId, bookingId), eq(bookingEvents.requestKey, ctx.requestKey)),
+  )) > 0;

@@ -26,12 +26,13 @@ async function countSlots(ctx, gig, slotsFilled) {
 /** Written out, not bound, so that prepared plans can use the index of held slots. */
 export const holdsSlot = sql`${bookings.status} <> 'cancelled'`;
 
-const slotHeld = firstRow(({ db }, { gigId, talentId }) =>
+export const slotHeldBy = ({ db }, gigId, talentId) =>
   db
     .select({ id: bookings.id })
     .from(bookings)
-    .where(and(eq(bookings.gigId, gigId), eq(bookings.talentId, talentId), holdsSlot)),
-);
+    .where(and(eq(bookings.gigId, gigId), eq(bookings.talentId, talentId), holdsSlot));
+
+const slotHeld = firstRow((ctx, { gigId, talentId }) => slotHeldBy(ctx, gigId, talentId));
 
 export async function requireNoSlot(ctx, gig, talentId) {
   if (gig.slotsFilled > 0 && (await slotHeld(ctx, { gigId: gig.id, talentId })))

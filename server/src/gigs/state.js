@@ -10,17 +10,13 @@ const GIG = { table: gigTable, noun: "gig" };
 
 export const updateGig = updateById(gigs);
 
-const lockRow = firstRow(({ db }, { id, shared }) =>
-  db
-    .select(storedColumns(gigs))
-    .from(gigs)
-    .where(eq(gigs.id, id))
-    .for(shared ? "share" : "no key update"),
+const lockRow = firstRow(({ db }, { id }) =>
+  db.select(storedColumns(gigs)).from(gigs).where(eq(gigs.id, id)).for("no key update"),
 );
 
 /** Whatever touches a gig's bids, offers or slots locks the gig first, so locks are always taken in one order. */
-export async function lockGig(ctx, id, { shared } = {}) {
-  const gig = found(await lockRow(ctx, { id, shared }));
+export async function lockGig(ctx, id) {
+  const gig = found(await lockRow(ctx, { id }));
   return { ...gig, status: gigStatusAt(gig, ctx.clock.now()) };
 }
 

@@ -1,54 +1,44 @@
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { users } from "../accounts/tables.js";
 import { statement } from "../platform/statements.js";
 import { rosterLinks } from "../roster/tables.js";
 import { linkIsActive } from "../talent/authority.js";
 import { talents } from "../talent/tables.js";
 
-// As a subquery its length is hidden from the planner, which then keeps one plan.
-const idList = (ids) => sql`(select ${ids}::text)::uuid[]`;
+// An audience is `{ organizerId, talentId, userId }`, any of which may be absent.
+// An act stands for its owner and its active representative.
 
-const peopleByIds = statement(({ db }, { userIds, talentIds }) => {
-  const people = sql`(
-    select unnest(${idList(userIds)}) as user_id, null::uuid as act_id
-    union all select ${talents.ownerUserId}, ${talents.id} from ${talents} where ${talents.id} = any(${idList(talentIds)})
-    union all select ${rosterLinks.repUserId}, ${rosterLinks.talentId} from ${rosterLinks}
-      where ${rosterLinks.talentId} = any(${idList(talentIds)}) and ${linkIsActive}
-  ) as people`;
-  return db
-    .select({
-      id: users.id,
-      role: users.role,
-      language: users.language,
-      mutedGroups: users.mutedGroups,
-      actId: sql`people.act_id`,
-    })
-    .from(people)
-    .innerJoin(users, and(eq(users.id, sql`people.user_id`), isNull(users.deletionRequestedAt)));
-});
+export const AUDIENCE_LAYOUT = sql`"organizerId" uuid, "talentId" uuid, "userId" uuid`;
 
-const namedUsers = ({ organizerId, userId }) => [organizerId, userId].filter(Boolean);
+/** The users behind each row of `audience`, once each, for the FROM clause after it. */
+export const MEMBERS = sql`lateral (
+  select distinct on (${users.id}) ${users.id}, ${users.role}, ${users.language}, ${users.mutedGroups}, named.act_id
+  from (values
+    (audience."organizerId", null::uuid),
+    (audience."userId", null),
+    ((select ${talents.ownerUserId} from ${talents} where ${talents.id} = audience."talentId"), audience."talentId"),
+    ((select ${rosterLinks.repUserId} from ${rosterLinks} where ${rosterLinks.talentId} = audience."talentId" and ${linkIsActive}), audience."talentId")
+  ) as named(user_id, act_id),
+  lateral (select * from ${users} where ${users.id} = named.user_id offset 0) as ${users}
+  where ${users.deletionRequestedAt} is null
+) as member`;
 
-const arrayLiteral = (ids) => `{${[...new Set(ids)].join(",")}}`;
+const membersOf = statement(({ db }, { json }) =>
+  db
+    .selectDistinct({ id: sql`member.id` })
+    .from(sql`json_to_recordset(${json}::text::json) as audience(${AUDIENCE_LAYOUT}), ${MEMBERS}`),
+);
 
-/**
- * The users behind each audience `{ organizerId, talentId, userId }`, any of which may be absent.
- * An act stands for its owner and its active representative.
- */
-export async function resolveAudiences(ctx, audiences) {
-  const rows = await peopleByIds(ctx, {
-    userIds: arrayLiteral(audiences.flatMap(namedUsers)),
-    talentIds: arrayLiteral(audiences.map(({ talentId }) => talentId).filter(Boolean)),
-  });
-  const byReference = new Map();
-  for (const row of rows) {
-    const reference = row.actId ?? row.id;
-    byReference.set(reference, [...(byReference.get(reference) ?? []), row]);
-  }
-  return audiences.map((audience) => {
-    const members = [...namedUsers(audience), audience.talentId].flatMap(
-      (reference) => byReference.get(reference) ?? [],
-    );
-    return [...new Map(members.map((member) => [member.id, member])).values()];
-  });
+/** The ids of everyone in these audiences. */
+export async function userIdsOf(ctx, ...audiences) {
+  const named = audiences.map(({ organizerId, talentId, userId }) => ({
+    organizerId,
+    talentId,
+    userId,
+  }));
+  return (await membersOf(ctx, { json: JSON.stringify(named) })).map(({ id }) => id);
 }
+
+export const resolveAudiences = async (ctx, audiences) => [
+  (await userIdsOf(ctx, ...audiences)).map((id) => ({ id })),
+];

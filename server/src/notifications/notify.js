@@ -1,61 +1,71 @@
 import { publicName } from "../accounts/users.js";
-import { emitTo } from "../platform/realtime.js";
-import { insertAll } from "../platform/statements.js";
+import { newId } from "../platform/columns.js";
+import { transact } from "../platform/context.js";
+import { emitChanged, emitTo } from "../platform/realtime.js";
 import { recordActivity } from "../roster/activity.js";
-import { resolveAudiences } from "./audience.js";
-import { notifications } from "./tables.js";
+import { userIdsOf } from "./audience.js";
+import { deliveryStatement } from "./delivery.js";
 import { presentNotification } from "./wording.js";
 
-const storeNotifications = insertAll(notifications, (insert) =>
-  insert.onConflictDoNothing().returning(),
-);
-
-function emitChanged(ctx, members) {
-  emitTo(ctx, [...new Set([ctx.user, ...members].filter(Boolean).map(({ id }) => id))], "changed");
-}
+const refreshScreens = (ctx, userIds) =>
+  emitChanged(ctx, ctx.user ? [ctx.user.id, ...userIds] : userIds);
 
 /** Tells these audiences' open screens, and the actor's other devices, to read again. */
-export async function announce(ctx, ...audiences) {
-  emitChanged(ctx, (await resolveAudiences(ctx, audiences)).flat());
+export const announce = async (ctx, ...audiences) =>
+  refreshScreens(ctx, await userIdsOf(ctx, ...audiences));
+
+const asRow = (ctx, { to, kind, subject, values, once }) => ({
+  ...to,
+  id: newId(),
+  kind,
+  subject,
+  values: { actor: ctx.user ? publicName(ctx.user) : undefined, ...values },
+  onceKey: once && `${kind} ${subject.id} ${to.talentId ?? ""} ${once}`,
+});
+
+/**
+ * Makes a change and sends its notices in a single statement. `buildChange(ctx, values)` is a
+ * `statement` that returns a row if it changed anything. The result is called with
+ * `(ctx, values, notices)`, and answers whether it did.
+ */
+export function changeAndNotify(buildChange) {
+  const deliver = deliveryStatement(buildChange);
+
+  async function send(ctx, values, notices) {
+    const rows = new Map(notices.map((notice) => asRow(ctx, notice)).map((row) => [row.id, row]));
+    const readers = await deliver(ctx, { ...values, notices: JSON.stringify([...rows.values()]) });
+    if (readers.length === 0) return false;
+
+    await recordActivity(ctx, notices);
+    for (const reader of readers.filter(({ isStored }) => isStored)) {
+      const notification = {
+        ...rows.get(reader.noticeId),
+        talentId: reader.talentId,
+        createdAt: ctx.clock.now(),
+        readAt: null,
+      };
+      emitTo(ctx, [reader.userId], "notification", presentNotification(notification, reader));
+    }
+    refreshScreens(
+      ctx,
+      readers.map(({ userId }) => userId),
+    );
+    return true;
+  }
+
+  // What a representative does is logged too, which takes a second statement.
+  return (ctx, ...call) =>
+    ctx.user?.role === "representative"
+      ? transact(ctx, (ctx) => send(ctx, ...call))
+      : send(ctx, ...call);
 }
 
-function rowsFor(ctx, { to, kind, subject, values, once }, members) {
-  const [group] = kind.split(".");
-  return members
-    .filter((member) => member.id !== ctx.user?.id && !member.mutedGroups.includes(group))
-    .map((member) => ({
-      userId: member.id,
-      kind,
-      subject,
-      values: { actor: ctx.user ? publicName(ctx.user) : undefined, ...values },
-      talentId: member.actId,
-      actorUserId: ctx.user?.id,
-      onceKey: once && `${kind} ${subject.id} ${to.talentId ?? ""} ${once}`,
-      createdAt: ctx.clock.now(),
-    }));
-}
+const onlyNotify = changeAndNotify();
 
 /**
  * Sends notices `{ to, kind, subject, values, once }` to everyone in `to` but the actor, and
  * announces the change. Of notices with the same kind, subject, act and `once`, a user gets the first.
  */
 export async function notify(ctx, ...notices) {
-  if (notices.length === 0) return;
-  await recordActivity(ctx, notices);
-  const audiences = await resolveAudiences(
-    ctx,
-    notices.map(({ to }) => to),
-  );
-  const readers = new Map(audiences.flat().map((member) => [member.id, member]));
-  const rows = notices.flatMap((notice, position) => rowsFor(ctx, notice, audiences[position]));
-
-  for (const stored of rows.length > 0 ? await storeNotifications(ctx, rows) : []) {
-    emitTo(
-      ctx,
-      [stored.userId],
-      "notification",
-      presentNotification(stored, readers.get(stored.userId)),
-    );
-  }
-  emitChanged(ctx, [...readers.values()]);
+  if (notices.length > 0) await onlyNotify(ctx, {}, notices);
 }

@@ -1,6 +1,12 @@
 import { HOUR } from "@talent-booking/domain/time";
 import { and, eq, ne } from "drizzle-orm";
-import { bookingNotice, lockBooking, moveBooking, systemMay, tookEffect } from "../bookings/state.js";
+import {
+  bookingNotice,
+  lockBooking,
+  moveBooking,
+  systemMay,
+  tookEffect,
+} from "../bookings/state.js";
 import { announce, notify } from "../notifications/notify.js";
 import { contextFor, transact } from "../platform/context.js";
 import { schedule } from "../platform/jobs.js";
@@ -114,8 +120,8 @@ export async function retryTransfersTo(ctx, holderId) {
 /** Wraps a command that may settle a booking, so that its answer already shows the refund. */
 export const thenRefund = (command) => async (ctx, bookingId, input) => {
   await command(ctx, bookingId, input).catch(async (error) => {
- if (error.code !== "wrong_state" || !(await tookEffect(ctx, bookingId))) throw error;
-});
+    if (error.code !== "wrong_state" || !(await tookEffect(ctx, bookingId))) throw error;
+  });
   await sendTransfer(contextFor(ctx), transferKey(bookingId, "refund")).catch((err) =>
     ctx.log.warn({ err, bookingId }, "no answer to a refund; a job will ask again"),
   );

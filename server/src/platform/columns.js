@@ -56,3 +56,6 @@ export const storedColumns = (table) =>
   Object.fromEntries(
     Object.entries(getTableColumns(table)).filter(([, column]) => !column.generated),
   );
+
+export const pickColumns = (table, ...keys) =>
+  Object.fromEntries(keys.map((key) => [key, table[key]]));

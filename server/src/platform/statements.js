@@ -90,22 +90,28 @@ export const updateById = (table) =>
       .returning(),
   );
 
+const columnsOf = (table) => Object.entries(getTableColumns(table));
+
+/** A whole row of `table`: what `row` leaves out takes its column's default. */
+export const withDefaults = (table, row) =>
+  Object.fromEntries(
+    columnsOf(table).map(([key, column]) => [
+      key,
+      row[key] ?? column.defaultFn?.() ?? column.default ?? null,
+    ]),
+  );
+
+/** Selects whole rows of `table` from a JSON list. */
+export function rowsFromJson(table, json) {
+  const layout = columnsOf(table).map(([key, column]) => `"${key}" ${column.getSQLType()}`);
+  return sql`select * from json_to_recordset(${json}::text::json) as given(${sql.raw(layout.join(", "))})`;
+}
+
 /** Inserts any number of rows with one statement. `finish` adds the clauses that follow. */
 export function insertAll(table, finish = (insert) => insert) {
-  const columns = Object.entries(getTableColumns(table));
-  const layout = sql.raw(
-    columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(", "),
-  );
   const run = statement(({ db }, { json }) =>
-    finish(
-      db
-        .insert(table)
-        .select(sql`select * from json_to_recordset(${json}::text::json) as given(${layout})`),
-    ),
+    finish(db.insert(table).select(rowsFromJson(table, json))),
   );
-  const withDefaults = (row) =>
-    Object.fromEntries(
-      columns.map(([key, column]) => [key, row[key] ?? column.defaultFn?.() ?? column.default]),
-    );
-  return (ctx, rows) => run(ctx, { json: JSON.stringify(rows.map(withDefaults)) });
+  return (ctx, rows) =>
+    run(ctx, { json: JSON.stringify(rows.map((row) => withDefaults(table, row))) });
 }

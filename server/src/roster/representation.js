@@ -11,7 +11,8 @@ import { listLeftPending } from "./leftPending.js";
 import { isActiveLinkOf } from "./links.js";
 import { actActivity, rosterLinks } from "./tables.js";
 
-const ownLink = firstRow((ctx) => ctx.db
+const ownLink = firstRow((ctx) =>
+  ctx.db
     .select({
       ...getTableColumns(rosterLinks),
       agencyName: users.agencyName,
@@ -19,7 +20,8 @@ const ownLink = firstRow((ctx) => ctx.db
     })
     .from(rosterLinks)
     .innerJoin(users, eq(users.id, rosterLinks.repUserId))
-    .where(isActiveLinkOf(ctx.user.talentId)));
+    .where(isActiveLinkOf(ctx.user.talentId)),
+);
 
 /** An act's own view of its representative. */
 export async function getRepresentation(ctx) {
@@ -37,7 +39,11 @@ const activityOf = newestFirstList(
   actActivity.id,
   ({ db, user }, { talentId }) => ({
     select: db
-      .select({ ...getTableColumns(actActivity), actorName: publicNameOf(users), act: talents.stageName })
+      .select({
+        ...getTableColumns(actActivity),
+        actorName: publicNameOf(users),
+        act: talents.stageName,
+      })
       .from(actActivity)
       .innerJoin(users, eq(users.id, actActivity.actorUserId))
       .innerJoin(talents, eq(talents.id, actActivity.talentId)),

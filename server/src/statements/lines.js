@@ -15,43 +15,45 @@ import { isInEscrow, onStatementOf } from "./scope.js";
 
 const lineDate = sql`coalesce(${payouts.createdAt}, ${bookings.performanceAt})`;
 
-const readLines = statement((ctx, { talentId, currency, startsAt, endsAt, lastDate, lastId, rows }) => {
-  const isInPeriod = and(gte(payouts.createdAt, startsAt), lt(payouts.createdAt, endsAt));
-  return ctx.db
-    .select({
-      id: bookings.id,
-      talentId: bookings.talentId,
-      stageName: talents.stageName,
-      title: bookings.title,
-      organizerName: publicNameOf(users),
-      eventDay: bookings.firstDay,
-      performanceAt: bookings.performanceAt,
-      settledAt: payouts.createdAt,
-      currency: bookings.currency,
-      fee: bookings.fee,
-      commissionBp: bookings.commissionBp,
-      gross: payouts.gross,
-      commission: payouts.commission,
-      net: payouts.net,
-      status: sql`coalesce(${transfers.status}, 'in_escrow')`,
-      canOpen: sql`${mayActFor(ctx.user, bookings.talentId)}`,
-    })
-    .from(bookings)
-    .innerJoin(talents, eq(talents.id, bookings.talentId))
-    .innerJoin(users, eq(users.id, bookings.organizerId))
-    .leftJoin(payouts, eq(payouts.bookingId, bookings.id))
-    .leftJoin(transfers, and(eq(transfers.bookingId, bookings.id), eq(transfers.share, "net")))
-    .where(
-      and(
-        onStatementOf(ctx.user, talentId, bookings),
-        or(isInEscrow, isInPeriod),
-        currency && eq(bookings.currency, currency),
-        lastId && sql`(${lineDate}, ${bookings.id}) < (${lastDate}, ${lastId})`,
-      ),
-    )
-    .orderBy(desc(lineDate), desc(bookings.id))
-    .limit(rows);
-});
+const readLines = statement(
+  (ctx, { talentId, currency, startsAt, endsAt, lastDate, lastId, rows }) => {
+    const isInPeriod = and(gte(payouts.createdAt, startsAt), lt(payouts.createdAt, endsAt));
+    return ctx.db
+      .select({
+        id: bookings.id,
+        talentId: bookings.talentId,
+        stageName: talents.stageName,
+        title: bookings.title,
+        organizerName: publicNameOf(users),
+        eventDay: bookings.firstDay,
+        performanceAt: bookings.performanceAt,
+        settledAt: payouts.createdAt,
+        currency: bookings.currency,
+        fee: bookings.fee,
+        commissionBp: bookings.commissionBp,
+        gross: payouts.gross,
+        commission: payouts.commission,
+        net: payouts.net,
+        status: sql`coalesce(${transfers.status}, 'in_escrow')`,
+        canOpen: sql`${mayActFor(ctx.user, bookings.talentId)}`,
+      })
+      .from(bookings)
+      .innerJoin(talents, eq(talents.id, bookings.talentId))
+      .innerJoin(users, eq(users.id, bookings.organizerId))
+      .leftJoin(payouts, eq(payouts.bookingId, bookings.id))
+      .leftJoin(transfers, and(eq(transfers.bookingId, bookings.id), eq(transfers.share, "net")))
+      .where(
+        and(
+          onStatementOf(ctx.user, talentId, bookings),
+          or(isInEscrow, isInPeriod),
+          currency && eq(bookings.currency, currency),
+          lastId && sql`(${lineDate}, ${bookings.id}) < (${lastDate}, ${lastId})`,
+        ),
+      )
+      .orderBy(desc(lineDate), desc(bookings.id))
+      .limit(rows);
+  },
+);
 
 /** The bookings settled in the period and those in escrow now, latest first. */
 export function findLines(ctx, { from, to, timeZone, ...filters }) {
@@ -62,7 +64,12 @@ export function findLines(ctx, { from, to, timeZone, ...filters }) {
 export async function listLines(ctx, { cursor, limit, ...query }) {
   const [lastDate, lastId] = readCursor(cursor, z.tuple([instant, id])) ?? [];
   return pageOf(
-    await findLines(ctx, { ...query, lastDate: lastDate && new Date(lastDate), lastId, rows: limit + 1 }),
+    await findLines(ctx, {
+      ...query,
+      lastDate: lastDate && new Date(lastDate),
+      lastId,
+      rows: limit + 1,
+    }),
     limit,
     (line) => [line.settledAt ?? line.performanceAt, line.id],
     (line) => ({ ...line, commissionPct: toPercent(line.commissionBp) }),

@@ -49,16 +49,26 @@ const findAct = firstRow((ctx, { id }) =>
   selectActs(ctx, { mayAct: sql`${mayActFor(ctx.user, talents.id)}` }).where(eq(talents.id, id)),
 );
 
-/**
- * The act, if this user may act for it. Talent need not name their own.
- * Changes to who owns or represents an act, or where its money goes, take turns through `lock`.
- */
-export async function requireAct(ctx, talentId = ctx.user.talentId, { lock } = {}) {
+/** Talent need not name their own act. */
+export function actIdFor(ctx, talentId = ctx.user.talentId) {
   if (!talentId) throw invalidField("talentId", "required");
-  if (lock) await lockAct(ctx, talentId);
-  const act = await findAct(ctx, { id: talentId });
+  return talentId;
+}
+
+/** For an act that was read with a `mayAct` column. */
+export function requireAuthority(act) {
   if (!found(act).mayAct) throw new Refusal(403, "not_your_act");
   return act;
+}
+
+/**
+ * The act, if this user may act for it.
+ * Changes to who owns or represents an act, or where its money goes, take turns through `lock`.
+ */
+export async function requireAct(ctx, talentId, { lock } = {}) {
+  const id = actIdFor(ctx, talentId);
+  if (lock) await lockAct(ctx, id);
+  return requireAuthority(await findAct(ctx, { id }));
 }
 
 /** Refuses to replay a stored answer about an act that the representative has since lost. */

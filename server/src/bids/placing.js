@@ -1,0 +1,110 @@
+import { gigStatusAt } from "@talent-booking/domain/states/gig";
+import { and, eq, sql } from "drizzle-orm";
+import { publicName } from "../accounts/users.js";
+import { overlapsBooking } from "../availability/labels.js";
+import { slotHeldBy } from "../gigs/slots.js";
+import { gigs } from "../gigs/tables.js";
+import { changeAndNotify } from "../notifications/notify.js";
+import { pickColumns } from "../platform/columns.js";
+import { conflict } from "../platform/errors.js";
+import { firstRow, rowsFromJson, withDefaults } from "../platform/statements.js";
+import { rosterLinks } from "../roster/tables.js";
+import {
+  actIdFor,
+  linkIsActive,
+  mayActFor,
+  requireAuthority,
+  selectActs,
+} from "../talent/authority.js";
+import { talents } from "../talent/tables.js";
+import { bidNotice, commitment } from "./commitment.js";
+import { gigOfBid, presentBid } from "./queries.js";
+import { bids } from "./tables.js";
+
+// Bidding is the busiest write, so it holds no locks between statements: it reads the facts, and
+// then inserts only if the gig and the act's roster link are still the versions that it read.
+
+const versionOf = (table) => sql`${table}.xmin::text`;
+
+const readFacts = firstRow((ctx, { gigId, talentId }) =>
+  selectActs(ctx, {
+    gig: {
+      ...gigOfBid,
+      ...pickColumns(
+        gigs,
+        "organizerId",
+        "category",
+        "lat",
+        "lng",
+        "budgetMin",
+        "budgetMax",
+        "currency",
+      ),
+    },
+    gigVersion: versionOf(gigs),
+    linkVersion: versionOf(rosterLinks),
+    holdsSlot: sql`exists ${slotHeldBy(ctx, gigs.id, talents.id)}`,
+    isBidding: sql`exists (select from ${bids} where ${bids.gigId} = ${gigs.id} and ${bids.talentId} = ${talents.id} and ${bids.status} = 'pending')`,
+    overlaps: overlapsBooking(talents.id, gigs.startAt, gigs.endAt),
+    mayAct: sql`${mayActFor(ctx.user, talents.id)}`,
+  })
+    .innerJoin(gigs, eq(gigs.id, gigId))
+    .where(eq(talents.id, talentId)),
+);
+
+const insertIfUnchanged = changeAndNotify(
+  ({ db }, { json, gigId, gigVersion, talentId, linkVersion }) => {
+    const stillThere = (table, condition) =>
+      sql`exists (select from ${table} where ${condition} for share)`;
+    // The act's lock comes before its link's, as it does when the link is ended.
+    const unchanged = [
+      stillThere(gigs, sql`${gigs.id} = ${gigId} and ${versionOf(gigs)} = ${gigVersion}`),
+      linkVersion && stillThere(talents, eq(talents.id, talentId)),
+      linkVersion &&
+        stillThere(
+          rosterLinks,
+          sql`${rosterLinks.talentId} = ${talentId} and ${linkIsActive} and ${versionOf(rosterLinks)} = ${linkVersion}`,
+        ),
+    ];
+    return db
+      .insert(bids)
+      .select(sql`${rowsFromJson(bids, json)} where ${and(...unchanged.filter(Boolean))}`)
+      .onConflictDoNothing()
+      .returning({ id: bids.id });
+  },
+);
+
+/** Answers with the new bid. */
+export async function placeBid(ctx, gigId, input) {
+  const talentId = actIdFor(ctx, input.talentId);
+  const act = requireAuthority(await readFacts(ctx, { gigId, talentId }));
+  const { gig, gigVersion, linkVersion, overlaps } = act;
+  if (gigStatusAt(gig, ctx.clock.now()) !== "open") throw conflict("bidding_closed");
+  if (act.holdsSlot) throw conflict("already_booked");
+  const terms = commitment(ctx, act, gig, input.amount);
+  if (act.isBidding) throw conflict("already_bid");
+
+  const bid = withDefaults(bids, {
+    gigId,
+    talentId,
+    message: input.message,
+    currency: gig.currency,
+    ...terms,
+    createdAt: ctx.clock.now(),
+  });
+  const notice = bidNotice("bids.placed", { ...bid, gig, stageName: act.stageName });
+  const isPlaced = await insertIfUnchanged(
+    ctx,
+    { json: JSON.stringify([bid]), gigId, gigVersion, talentId, linkVersion },
+    [notice],
+  );
+  if (!isPlaced) return placeBid(ctx, gigId, input);
+  return presentBid(ctx, {
+    ...bid,
+    gig,
+    talent: act,
+    placedByName: publicName(ctx.user),
+    bookingStatus: null,
+    overlaps,
+  });
+}

@@ -1,0 +1,37 @@
+import { sql } from "drizzle-orm";
+import { statement } from "../platform/statements.js";
+import { AUDIENCE_LAYOUT, MEMBERS } from "./audience.js";
+import { notifications } from "./tables.js";
+
+/**
+ * A statement that stores each of `notices` for everyone in its audience but the actor and those who
+ * muted its group, and gives a row for every member. With `buildChange`, it first makes that change,
+ * and does the rest only if the change returned a row.
+ */
+export const deliveryStatement = (buildChange) =>
+  statement((ctx, { notices, ...values }) => {
+    const { db, user, clock } = ctx;
+    const actorId = sql`${user?.id ?? null}::uuid`;
+    const change = db.$with("change").as(buildChange?.(ctx, values) ?? sql`select`);
+    const readers = db.$with("readers").as(sql`
+      select audience.*, member.id as user_id, member.role, member.language, member.muted_groups, member.act_id
+      from json_to_recordset(${notices}::text::json)
+        as audience(${AUDIENCE_LAYOUT}, id uuid, kind text, subject jsonb, "values" jsonb, "onceKey" text), ${MEMBERS}
+      where exists (select from change)`);
+    const stored = db.$with("stored").as(sql`
+      insert into ${notifications} (id, user_id, kind, subject, "values", talent_id, actor_user_id, once_key, created_at)
+      select id, user_id, kind, subject, "values", act_id, ${actorId}, "onceKey", ${clock.now()}::timestamptz from readers
+      where user_id is distinct from ${actorId} and split_part(kind, '.', 1) <> all(muted_groups)
+      on conflict do nothing returning id, user_id`);
+    return db
+      .with(change, readers, stored)
+      .select({
+        noticeId: sql`id`,
+        userId: sql`user_id`,
+        role: sql`role`,
+        language: sql`language`,
+        talentId: sql`act_id`,
+        isStored: sql`stored is not null`,
+      })
+      .from(sql`readers left join stored using (id, user_id)`);
+  });
