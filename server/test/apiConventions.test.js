@@ -76,6 +76,19 @@ describe("errors", () => {
     );
   });
 
+  test("an instant may leave out its seconds, but not its offset", async () => {
+    const host = await market.organizer();
+    const times = { startAt: "2097-11-14T01:00Z", endAt: "2097-11-13T23:30-05:00" };
+    const gig = await market.postGig(host, times);
+    assert.equal(gig.startAt, "2097-11-14T01:00:00.000Z");
+    assert.equal(gig.endAt, "2097-11-14T04:30:00.000Z");
+
+    for (const startAt of ["2097-11-14T01:00", "2097-02-30T01:00Z", "2097-11-14T25:00Z"]) {
+      const error = await assertRefused(host.attempt.patch(`/gigs/${gig.id}`, { startAt }), 400);
+      assert.deepEqual(Object.keys(error.fields), ["startAt"]);
+    }
+  });
+
   test("a command with no body may still be labelled as JSON", async () => {
     const gig = await market.postGig(organizer);
     assert.equal((await organizer.post(`/gigs/${gig.id}/close`, "", JSON_TYPE)).status, "closed");

@@ -45,7 +45,14 @@ export const currency = z.string().trim().toUpperCase().refine(isCurrency, withP
 
 const inThisMillennium = [(value) => value.startsWith("2"), withProblem("yearOutOfRange")];
 
-export const instant = z.iso.datetime({ offset: true, abort: true }).refine(...inThisMillennium);
+// ISO 8601 lets a time stop at its minutes; zod's format does not.
+const withSeconds = (value) => value.replace(/(T\d\d:\d\d)([Z+-])/, "$1:00$2");
+
+export const instant = z
+  .string()
+  .overwrite(withSeconds)
+  .check(z.iso.datetime({ offset: true, abort: true }))
+  .refine(...inThisMillennium);
 
 export const calendarDate = z.iso.date({ abort: true }).refine(...inThisMillennium);
 

@@ -11,9 +11,11 @@ export const gigTable = [
     action: "cancel",
     from: ["open", "closed", "filled"],
     to: "cancelled",
-    by: ["organizer", "system"],
+    by: ["organizer"],
     unless: hasBookings,
   },
+  // When its organizer leaves, any booking that still holds a slot has been settled.
+  { action: "abandon", from: ["open", "closed"], to: "cancelled", by: ["system"] },
   // The deadline closes bidding, not accepting, so a closed gig can still fill.
   { action: "fill", from: ["open", "closed"], to: "filled", by: ["system"] },
   { action: "vacate", from: ["filled"], to: "closed", by: ["system"] },

@@ -16,7 +16,7 @@ export default {
         ),
       );
     for (const { id } of upcoming) {
-      const cancelled = await moveGig(ctx, await lockOwnGig(ctx, id), "cancel", "organizer");
+      const cancelled = await moveGig(ctx, await lockOwnGig(ctx, id), "abandon", "system");
       await endPendingBids(ctx, cancelled, "gig_cancelled");
     }
   },

@@ -14,8 +14,10 @@ export async function followSlots(ctx, gig) {
   if (isFull === (gig.status === "filled")) return;
   await moveGig(ctx, gig, isFull ? "fill" : "vacate", "system");
   if (!isFull) return;
-  await endPendingBids(ctx, gig, "filled");
-  await endGigOffers(ctx, gig, "filled");
+  // Whoever accepted for the last act is not acting for its rivals, who must not learn their name.
+  const ending = ctx.user.id === gig.organizerId ? ctx : { ...ctx, user: null };
+  await endPendingBids(ending, gig, "filled");
+  await endGigOffers(ending, gig, "filled");
 }
 
 async function countSlots(ctx, gig, slotsFilled) {
