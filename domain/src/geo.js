@@ -1,6 +1,9 @@
 export const EARTH_RADIUS_KM = 6371.0088;
 export const MAX_RADIUS_KM = 20_000;
 
+/** A millimetre is added to every radius, so that rounding never shuts out a point on its boundary. */
+export const BOUNDARY_KM = 1e-6;
+
 /** Gigs are indexed in strips of latitude, each about 28 km tall. */
 export const STRIPS_PER_DEGREE = 4;
 

@@ -1,4 +1,4 @@
-import { distanceKm, MAX_RADIUS_KM } from "./geo.js";
+import { BOUNDARY_KM, distanceKm, MAX_RADIUS_KM } from "./geo.js";
 
 export const POINTS = { category: 40, distance: 30, budget: 30 };
 
@@ -24,7 +24,7 @@ export function scoreMatch(act, gig, origin = act) {
     score: points.category + points.distance + points.budget,
     points,
     distanceKm: km,
-    inRadius: km <= act.travelRadiusKm,
+    inRadius: km <= act.travelRadiusKm + BOUNDARY_KM,
     budgetFit: fit,
   };
 }

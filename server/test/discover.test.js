@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { EARTH_RADIUS_KM } from "@talent-booking/domain/geo";
 import { addDays, HOUR } from "@talent-booking/domain/time";
 import { assertHas, assertRefused } from "./support/assertions.js";
 import { cityNamed } from "./support/marketplace.js";
@@ -37,6 +38,24 @@ test("the score is 40 for the category, up to 30 for distance and 30 for the bud
       ["a comedian", 60],
     ],
   );
+});
+
+test("a gig exactly on the radius, or on the distance filter, is inside it", async () => {
+  const act = await market.talent({ city: "Fargo", travelRadiusKm: 80 });
+  for (const lat of [0, 10, 30.26715, 52.52437, 64.13548]) {
+    for (const km of [20, 80, 120]) {
+      const north = ((km / EARTH_RADIUS_KM) * 180) / Math.PI;
+      await post("Lagos", { title: `${km} km`, lat: lat + north, lng: 5 });
+    }
+    const here = `lat=${lat}&lng=5`;
+    assert.deepEqual(await titles(act, here), ["20 km", "80 km"]);
+    assert.deepEqual(await titles(act, `${here}&maxDistanceKm=20`), ["20 km"]);
+    assert.deepEqual(await act.get(`/discover/widening?${here}`), {
+      radiusKm: 120,
+      addedKm: 40,
+      count: 1,
+    });
+  }
 });
 
 test("dates filter by the venue's calendar, or by instant; words ignore case and accents", async () => {

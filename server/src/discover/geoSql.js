@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_KM, STRIPS_PER_DEGREE } from "@talent-booking/domain/geo";
+import { BOUNDARY_KM, EARTH_RADIUS_KM, STRIPS_PER_DEGREE } from "@talent-booking/domain/geo";
 import { sql } from "drizzle-orm";
 
 // Points here are `{ lat, lng }` of columns or of values alike.
@@ -27,7 +27,7 @@ const degreesOf = (km) => sql`(degrees(${km} / ${constant(EARTH_RADIUS_KM)}) + $
 /** Whether an act's travel radius reaches a point. Latitude alone rules most acts out cheaply. */
 export const travelsTo = (act, point) =>
   sql`(abs(${act.lat} - ${point.lat}::float8) <= ${degreesOf(act.travelRadiusKm)}
-    and ${distanceKmSql(act, point)} <= ${act.travelRadiusKm})`;
+    and ${distanceKmSql(act, point)} <= ${act.travelRadiusKm} + ${constant(BOUNDARY_KM)})`;
 
 /**
  * Rows of `south, north, west, east` that cover a circle: one box, or two across the antimeridian.

@@ -15,7 +15,7 @@ function categoryChoices({ categories }, wanted) {
  */
 export function lanesOf({ talentId, stageName, ...act }, wantedCategory) {
   const hasRange = act.feeMin != null || act.feeMax != null;
-  const leastForDistance = POINTS.distance * (1 - act.reachKm / act.travelRadiusKm);
+  const leastForDistance = POINTS.distance * Math.max(0, 1 - act.reachKm / act.travelRadiusKm);
   return categoryChoices(act, wantedCategory).flatMap(([category, points]) =>
     (hasRange ? [true, false] : [false]).map((inBudget) => {
       const fixed = points + (inBudget ? POINTS.budget : 0);

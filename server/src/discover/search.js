@@ -1,3 +1,4 @@
+import { BOUNDARY_KM } from "@talent-booking/domain/geo";
 import { and, eq } from "drizzle-orm";
 import { requireCity } from "../cities/places.js";
 import { statement } from "../platform/statements.js";
@@ -51,13 +52,17 @@ function dateBound(bound, open) {
   return [isInstant ? open : (bound ?? open), isInstant ? new Date(bound).toISOString() : open];
 }
 
+/** The distance filter can only narrow the act's radius. */
+export const searchRadiusKm = ({ travelRadiusKm }, { maxDistanceKm = Infinity }) =>
+  Math.min(travelRadiusKm, maxDistanceKm);
+
 /** A query's acts, the `variant` of statement that it needs, and the `values` for its placeholders. */
 export async function readSearch(ctx, query) {
   const origin = originOf(ctx.user, query);
   const acts = (await searchers(ctx, query.talentId)).map((searcher) => ({
     ...searcher,
     ...origin,
-    reachKm: Math.min(searcher.travelRadiusKm, query.maxDistanceKm ?? Infinity),
+    reachKm: searchRadiusKm(searcher, query) + BOUNDARY_KM,
   }));
   const [fromDay, fromInstant] = dateBound(query.from, "-infinity");
   const [toDay, toInstant] = dateBound(query.to, "infinity");

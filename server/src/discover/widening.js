@@ -1,3 +1,4 @@
+import { BOUNDARY_KM } from "@talent-booking/domain/geo";
 import { widerRadii } from "@talent-booking/domain/matching";
 import { and, sql } from "drizzle-orm";
 import { gigs } from "../gigs/tables.js";
@@ -5,7 +6,7 @@ import { invalidField } from "../platform/errors.js";
 import { statement } from "../platform/statements.js";
 import { isNotHidden, isOnOffer, survivesCloserLook } from "./filters.js";
 import { distanceKmSql, liesInStrip, stripsAround } from "./geoSql.js";
-import { act, readSearch } from "./search.js";
+import { act, readSearch, searchRadiusKm } from "./search.js";
 import { given } from "./statementInput.js";
 
 const countBeyondReach = statement(({ db }, _values, variant) => {
@@ -30,12 +31,17 @@ const countBeyondReach = statement(({ db }, _values, variant) => {
 export async function suggestWidening(ctx, query) {
   const { acts, variant, values } = await readSearch(ctx, query);
   if (acts.length !== 1) throw invalidField("talentId", "required");
-  const [{ reachKm, travelRadiusKm }] = acts;
+  const [{ travelRadiusKm }] = acts;
+  const searchedKm = searchRadiusKm(acts[0], query);
   let widening = { radiusKm: travelRadiusKm, count: 0 };
-  for (const radiusKm of widerRadii(reachKm, travelRadiusKm)) {
-    const [{ count }] = await countBeyondReach(ctx, { ...values, radiusKm }, variant);
+  for (const radiusKm of widerRadii(searchedKm, travelRadiusKm)) {
+    const [{ count }] = await countBeyondReach(
+      ctx,
+      { ...values, radiusKm: radiusKm + BOUNDARY_KM },
+      variant,
+    );
     widening = { radiusKm, count };
     if (count > 0) break;
   }
-  return { ...widening, addedKm: widening.radiusKm - reachKm };
+  return { ...widening, addedKm: widening.radiusKm - searchedKm };
 }
