@@ -5,6 +5,7 @@ import { test } from "node:test";
 import { DAY } from "@talent-booking/domain/time";
 import { NOTIFY_AFTER_MS } from "../src/chat/reminders.js";
 import { makeThreadReadOnly } from "../src/chat/threads.js";
+import { cityNamed } from "../src/demo/people.js";
 import { uploadPhoto } from "../src/demo/photos.js";
 import { assertHas, assertRefused } from "./support/assertions.js";
 import { plainImage } from "./support/photos.js";
@@ -258,4 +259,12 @@ test("deleting an account closes its chats, then empties its messages", async ()
   const [erased, kept] = await organizer.messages();
   assert.deepEqual([erased.text, kept.text], ["", "What is your number?"]);
   assert.notEqual(erased.senderName, act.displayName);
+});
+
+test("a socket opened before onboarding can write afterwards", async () => {
+  const organizer = await online(await market.newcomer());
+  const { id: cityId } = cityNamed("Austin");
+  await organizer.post("/me/onboarding", { role: "organizer", organizationName: "Early", cityId });
+  const { threadId } = await market.book({ organizer, act: await market.talent(), to: "draft" });
+  assertHas(await organizer.say("Hello", { threadId }), { seq: 1, senderName: "Early" });
 });

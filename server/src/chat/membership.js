@@ -1,5 +1,4 @@
 import { and, eq } from "drizzle-orm";
-import { resolveAudiences } from "../notifications/audience.js";
 import { found } from "../platform/errors.js";
 import { firstRow } from "../platform/statements.js";
 import { isPartyTo } from "../talent/authority.js";
@@ -14,8 +13,3 @@ const findThread = firstRow(({ db, user }, { id }) =>
 
 /** Asked on every event and request, so a removed representative loses a thread at once. */
 export const requireThread = async (ctx, id) => found(await findThread(ctx, { id }));
-
-export async function memberIdsOf(ctx, { organizerId, talentId }) {
-  const [members] = await resolveAudiences(ctx, [{ organizerId, talentId }]);
-  return members.map(({ id }) => id);
-}

@@ -1,9 +1,10 @@
 import { lt, sql } from "drizzle-orm";
 import { publicName } from "../accounts/users.js";
+import { userIdsOf } from "../notifications/audience.js";
 import { conflict } from "../platform/errors.js";
 import { emitTo } from "../platform/realtime.js";
 import { firstRow } from "../platform/statements.js";
-import { memberIdsOf, requireThread } from "./membership.js";
+import { requireThread } from "./membership.js";
 import { threadReads } from "./tables.js";
 
 /** Moves the user's mark forward, never back. Gives a row only if it moved. */
@@ -22,7 +23,7 @@ const moveReadMark = firstRow(({ db }, { threadId, userId, seq }) =>
 export async function markThreadRead(ctx, { threadId, seq = Infinity }) {
   const thread = await requireThread(ctx, threadId);
   const read = { threadId, userId: ctx.user.id, seq: Math.min(seq, thread.lastSeq) };
-  if (await moveReadMark(ctx, read)) emitTo(ctx, await memberIdsOf(ctx, thread), "read", read);
+  if (await moveReadMark(ctx, read)) emitTo(ctx, await userIdsOf(ctx, thread), "read", read);
   return read;
 }
 
@@ -30,7 +31,7 @@ export async function announceTyping(ctx, { threadId }) {
   const thread = await requireThread(ctx, threadId);
   if (thread.readOnly) throw conflict("thread_read_only");
   const typing = { threadId, userId: ctx.user.id, name: publicName(ctx.user) };
-  const others = (await memberIdsOf(ctx, thread)).filter((id) => id !== ctx.user.id);
+  const others = (await userIdsOf(ctx, thread)).filter((id) => id !== ctx.user.id);
   emitTo(ctx, others, "typing", typing);
   return typing;
 }

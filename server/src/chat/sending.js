@@ -1,12 +1,13 @@
 import { and, eq, not, notExists, sql } from "drizzle-orm";
 import { publicName } from "../accounts/users.js";
+import { userIdsOf } from "../notifications/audience.js";
 import { newId } from "../platform/columns.js";
 import { conflict } from "../platform/errors.js";
 import { emitTo } from "../platform/realtime.js";
 import { firstRow } from "../platform/statements.js";
 import { isPartyTo } from "../talent/authority.js";
 import { requireOwnUpload } from "./images.js";
-import { memberIdsOf, requireThread } from "./membership.js";
+import { requireThread } from "./membership.js";
 import { selectMessages } from "./queries.js";
 import { watchForUnread } from "./reminders.js";
 import { messageShape } from "./shapes.js";
@@ -77,7 +78,7 @@ export async function sendMessage(ctx, { imageUrl = null, ...draft }) {
     senderName: publicName(ctx.user),
     readBy: [],
   };
-  emitTo(ctx, await memberIdsOf(ctx, thread), "message:new", message);
+  emitTo(ctx, await userIdsOf(ctx, thread), "message:new", message);
   await watchForUnread(ctx, thread);
   return message;
 }

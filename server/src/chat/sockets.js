@@ -1,5 +1,7 @@
 import { newMessageSchema, readSchema, typingSchema } from "@talent-booking/domain/schemas/chat";
-import { describeRefusal, parseInput, Refusal } from "../platform/errors.js";
+import { findActiveUser } from "../accounts/users.js";
+import { contextFor } from "../platform/context.js";
+import { describeRefusal, found, parseInput, Refusal } from "../platform/errors.js";
 import { throttle } from "../platform/rateLimits.js";
 import { announceTyping, markThreadRead } from "./presence.js";
 import { sendMessage } from "./sending.js";
@@ -20,6 +22,8 @@ export default function chatSocket(socket, ctx) {
   async function handle(event, payload) {
     const [schema, command] = EVENTS[event];
     await throttle(ctx, { name: event, max: EVENTS_PER_MINUTE, seconds: 60 }, ctx.user.id);
+    // A socket may be opened before its user has chosen a role.
+    if (!ctx.user.role) ctx = contextFor(ctx, found(await findActiveUser(ctx, ctx.user.id)));
     return command(ctx, parseInput(schema, payload));
   }
 

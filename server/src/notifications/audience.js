@@ -38,7 +38,3 @@ export async function userIdsOf(ctx, ...audiences) {
   }));
   return (await membersOf(ctx, { json: JSON.stringify(named) })).map(({ id }) => id);
 }
-
-export const resolveAudiences = async (ctx, audiences) => [
-  (await userIdsOf(ctx, ...audiences)).map((id) => ({ id })),
-];
