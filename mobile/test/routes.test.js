@@ -13,14 +13,19 @@ async function sharedPaths() {
   return [
     ...["/bookings", "/chat", "/notifications", "/needs", "/payments", "/help", "/settings"],
     ...[`/booking/${id}`, `/booking/${id}/contract`, `/thread/${threadId}`, `/act/${talentId}`],
-    ...[`/offer/${offer.id}`, `/help/${question.id}`],
+    ...[
+      `/booking/${id}/terms`,
+      "/payments?tab=invoices",
+      `/offer/${offer.id}`,
+      `/help/${question.id}`,
+    ],
   ];
 }
 
 async function talentSidePaths() {
   const [gig, ownAct] = [await firstOf("/discover"), await firstOf("/me/acts")];
   return [
-    ...["/discover", "/inbox", "/inbox?tab=bids", "/calendar", `/gig/${gig.id}`],
+    ...["/discover", "/saved", "/inbox", "/inbox?tab=bids", "/calendar", `/gig/${gig.id}`],
     ...[`/act/${ownAct.id}/edit`, `/act/${ownAct.id}/availability`],
   ];
 }
@@ -40,7 +45,13 @@ const PATHS_BY_ROLE = {
   },
 };
 
-const FAILURES = ["errors.crash", "errors.load", "errors.unavailable", "errors.noPage", "offline.title"];
+const FAILURES = [
+  "errors.crash",
+  "errors.load",
+  "errors.unavailable",
+  "errors.noPage",
+  "offline.title",
+];
 
 test.each(Object.keys(PATHS_BY_ROLE))("every screen of the %s shows its content", async (role) => {
   await launch(role);

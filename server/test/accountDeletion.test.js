@@ -72,6 +72,7 @@ test("a payout that has not arrived holds the act back, but not the organizer", 
 test("deleting signs the user out everywhere at once, and frees the address", async () => {
   const act = await market.talent();
   const { email, password, refreshToken } = act;
+  await market.newcomer({ email: `${act.id}@deleted.invalid` });
   const disconnected = once(await market.connect(act), "disconnect");
   await act.delete("/me");
 

@@ -68,8 +68,8 @@ export function deleteAccount(ctx) {
       .set({
         deletionRequestedAt: ctx.clock.now(),
         departingActIds: leaver.talentIds,
-        // The address is free for a new account at once.
-        email: `${userId}@deleted.invalid`,
+        // Frees the address at once. This is no address, so nobody can have registered it.
+        email: `deleted:${userId}`,
         passwordHash: null,
       })
       .where(and(eq(users.id, userId), isNull(users.deletionRequestedAt)))
