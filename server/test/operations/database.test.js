@@ -45,3 +45,14 @@ test("a query from outside is no part of an open transaction", async () => {
   await outside;
   assert.deepEqual((await db.execute("select n from scratch")).rows, [{ n: 2 }]);
 });
+
+test("a transaction may start several queries at once", async (t) => {
+  const warning = t.mock.fn();
+  process.on("warning", warning);
+  const rows = await db.transaction((tx) =>
+    Promise.all([1, 2, 3].map((n) => firstRow(sql`select ${n}::int as n`, tx))),
+  );
+  await new Promise(setImmediate);
+  assert.deepEqual(rows, [{ n: 1 }, { n: 2 }, { n: 3 }]);
+  assert.equal(warning.mock.callCount(), 0);
+});

@@ -1,7 +1,7 @@
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import { OperatorError } from "../settings.js";
-import { handleOn, migrations } from "./schema.js";
+import { handleOn, handleOnConnection, migrations } from "./schema.js";
 
 const MIGRATION_LOCK = 7_410_001;
 
@@ -52,7 +52,7 @@ function transactionsOn(pool) {
   return async (work, config) => {
     const client = await pool.connect();
     try {
-      if (!handles.has(client)) handles.set(client, handleOn(client));
+      if (!handles.has(client)) handles.set(client, handleOnConnection(client));
       return await handles.get(client).transaction(work, config);
     } finally {
       client.release();

@@ -8,6 +8,18 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 export const handleOn = (client) => drizzle({ client, casing: "snake_case" });
 
+/** A connection runs one query at a time, but a transaction's code may start several at once. */
+export function handleOnConnection(connection) {
+  let previous = Promise.resolve();
+  return handleOn({
+    query(...args) {
+      const run = () => connection.query(...args);
+      previous = previous.then(run, run);
+      return previous;
+    },
+  });
+}
+
 export const migrations = {
   migrationsFolder: fileURLToPath(new URL("../../../migrations", import.meta.url)),
 };
