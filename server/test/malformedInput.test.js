@@ -31,7 +31,7 @@ const day = startAt.slice(0, 10);
 
 const KNOWN = {
   ...{ startAt, endAt, cityId, bidDeadline, eventDate: startAt, expiresAt: bidDeadline },
-  ...{ from: day, to: day, date: day, startDate: day, endDate: day },
+  ...{ from: day, to: day, date: day, firstDay: day, lastDay: day },
   ...{ amount: 100_000, budgetMin: 50_000, budgetMax: 100_000, refund: 105_000, currency: "USD" },
   ...{ talentId: act.talentId, gigId: gig.id, bookingId, cardId: organizer.cardId },
   ...{ email: "someone@example.com", number: "4242424242424242", accountNumber: "000123456789" },
@@ -51,6 +51,7 @@ const SUBJECTS = {
   bids: async () => market.bid(act, await market.postGig(organizer)),
   offers: () => organizer.post("/offers", offerFields),
   bookings: (path) => market.book({ organizer, act, to: BOOKING_STAGE[path.split("/").at(-1)] }),
+  conversations: () => organizer.post("/support/conversations", { text: "A question." }),
   threads: () => ({ id: threadId }),
 };
 
@@ -116,6 +117,7 @@ async function faultsOf({ method, path, operation }, person) {
     for (const body of schemas.body ? spoil(schemas.body, KNOWN) : [])
       await sendJson(address, body);
   }
+  await send(address, goodQuery, goodBody);
   return faults;
 }
 
