@@ -54,7 +54,9 @@ async function pick(label, wallClock) {
     { type: "set" },
     new Date(`${wallClock}Z`),
   );
-  if (Platform.OS === "ios") await press("Done");
+  // Jest draws a sheet inside the screen that it covers, where it counts as hidden.
+  if (Platform.OS === "ios")
+    fireEvent.press(screen.getByText("Done", { includeHiddenElements: true }));
 }
 
 test("the native pickers enter venue time, and an early end is the next day", async () => {
