@@ -97,7 +97,12 @@ test("an act's details are then found only in signed contracts and invoices", as
       riderNotes: "Zephyr tea",
     },
   });
-  const photo = { contentType: "image/jpeg", data: Buffer.from("x"), createdAt: new Date() };
+  const photo = {
+    contentType: "image/jpeg",
+    data: Buffer.from("x"),
+    thumbnail: Buffer.from("x"),
+    createdAt: new Date(),
+  };
   await db.insert(uploads).values({ ...photo, ownerUserId: act.id, talentId: act.talentId });
   const paid = await market.book({ organizer, act, message: "Zephyr here" });
   await say(act, paid, "Call Zephyr on 555-0100");

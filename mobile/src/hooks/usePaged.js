@@ -10,6 +10,8 @@ export function usePaged(queryKey, loadPage, options) {
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     subscribed: useIsFocused(),
+    // A refresh that changes nothing must not draw every row again.
+    notifyOnChangeProps: ["data", "error", "isPaused", "isFetchingNextPage"],
     ...options,
   });
   const pages = query.data?.pages;
