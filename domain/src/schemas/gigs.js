@@ -14,7 +14,7 @@ import {
   withEventSpan,
 } from "./fields.js";
 
-export const MAX_SLOTS = 200;
+const MAX_SLOTS = 200;
 
 const gigFields = z.object({
   title: text(120),

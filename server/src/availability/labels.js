@@ -14,7 +14,7 @@ const secured = alias(bookings, "secured");
 const hasSecured = (talentId, condition) =>
   sql`exists (select from ${bookings} as ${secured} where ${secured.talentId} = ${talentId} and ${isOneOf(secured.status, SECURED_STATUSES)} and ${condition} offset 0)`;
 
-const sharesDays = (table, { firstDay, lastDay }) =>
+export const sharesDays = (table, { firstDay, lastDay }) =>
   sql`${table.lastDay} >= ${firstDay} and ${table.firstDay} <= ${lastDay}`;
 
 // No event is longer than this, which keeps a look-up from reading all of an act's later bookings.

@@ -1,8 +1,9 @@
 import { bidTable } from "@talent-booking/domain/states/bid";
 import { decide } from "@talent-booking/domain/states/machine";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 import { gigNotice } from "../gigs/state.js";
-import { notify } from "../notifications/notify.js";
+import { gigs } from "../gigs/tables.js";
+import { announce, notify } from "../notifications/notify.js";
 import { statement } from "../platform/statements.js";
 import { bids } from "./tables.js";
 
@@ -23,6 +24,17 @@ export function endBidsWhere(ctx, where, endReason) {
     .set({ status: to, endReason })
     .where(and(where, sql`${bids.status} = 'pending'`))
     .returning();
+}
+
+/** Withdraws the pending bids of acts that are leaving, and refreshes the screens of the gigs' organizers. */
+export async function endBidsOfActs(ctx, talentIds) {
+  const ended = await endBidsWhere(ctx, inArray(bids.talentId, talentIds), "act_left");
+  const gigIds = ended.map(({ gigId }) => gigId);
+  const organizers = await ctx.db
+    .selectDistinct({ organizerId: gigs.organizerId })
+    .from(gigs)
+    .where(inArray(gigs.id, gigIds));
+  await announce(ctx, ...organizers);
 }
 
 const endGigBids = statement((ctx, { gigId }, { endReason }) =>

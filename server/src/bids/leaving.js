@@ -1,22 +1,11 @@
 import { and, eq, inArray, or } from "drizzle-orm";
 import { gigs } from "../gigs/tables.js";
-import { announce } from "../notifications/notify.js";
-import { endBidsWhere } from "./ending.js";
+import { endBidsOfActs } from "./ending.js";
 import { bids } from "./tables.js";
 
 export default {
   async close(ctx, { userId, talentIds }) {
-    const ended = await endBidsWhere(ctx, inArray(bids.talentId, talentIds), "act_left");
-    const organizers = await ctx.db
-      .selectDistinct({ organizerId: gigs.organizerId })
-      .from(gigs)
-      .where(
-        inArray(
-          gigs.id,
-          ended.map(({ gigId }) => gigId),
-        ),
-      );
-    await announce(ctx, ...organizers);
+    await endBidsOfActs(ctx, talentIds);
     // An act with an owner keeps its bids, but nobody is left to pay commission to.
     await ctx.db
       .update(bids)

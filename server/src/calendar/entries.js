@@ -3,14 +3,16 @@ import { SECURED_STATUSES } from "@talent-booking/domain/states/booking";
 import { addDays } from "@talent-booking/domain/time";
 import { and, eq, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
+import { sharesDays } from "../availability/labels.js";
 import { blockedDays } from "../availability/tables.js";
 import { bids } from "../bids/tables.js";
 import { bookings } from "../bookings/tables.js";
+import { holdsSlot } from "../gigs/slots.js";
 import { gigs } from "../gigs/tables.js";
 import { offerIsLive } from "../offers/conditions.js";
 import { offers } from "../offers/tables.js";
 import { statement } from "../platform/statements.js";
-import { mayActFor } from "../talent/authority.js";
+import { isActInScope } from "../talent/scope.js";
 import { talents } from "../talent/tables.js";
 
 const MAX_ENTRIES = 5000;
@@ -43,9 +45,8 @@ const readEntries = statement((ctx, { talentId, from, to }) => {
       .innerJoin(talents, eq(talents.id, record.talentId));
     return (event === record ? query : query.innerJoin(event, eq(event.id, record.gigId))).where(
       and(
-        mayActFor(ctx.user, record.talentId),
-        talentId && eq(record.talentId, talentId),
-        sql`${event.lastDay} >= ${from} and ${event.firstDay} <= ${to}`,
+        isActInScope(ctx, record.talentId, talentId),
+        sharesDays(event, { firstDay: from, lastDay: to }),
         where,
       ),
     );
@@ -54,7 +55,7 @@ const readEntries = statement((ctx, { talentId, from, to }) => {
     entriesOf("booking", {
       record: bookings,
       startAt: bookings.performanceAt,
-      where: sql`${bookings.status} <> 'cancelled'`,
+      where: holdsSlot,
     }),
     entriesOf("offer", {
       record: offers,

@@ -2,7 +2,7 @@ import { sql } from "drizzle-orm";
 import { availabilityOn } from "../availability/labels.js";
 import { requireCity } from "../cities/places.js";
 import { travelsTo } from "../discover/geoSql.js";
-import { given } from "../discover/statementInput.js";
+import { given } from "../platform/statementInput.js";
 import { folded } from "../platform/textSearch.js";
 import { talents } from "../talent/tables.js";
 import { acceptableFees, categoryWords, reachBox, WORD_BREAKS } from "./indexing.js";

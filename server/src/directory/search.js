@@ -1,8 +1,8 @@
 import { id } from "@talent-booking/domain/schemas/fields";
 import { and, desc, sql } from "drizzle-orm";
 import * as z from "zod";
-import { given } from "../discover/statementInput.js";
 import { pageOf, readCursor } from "../platform/paging.js";
+import { given } from "../platform/statementInput.js";
 import { statement } from "../platform/statements.js";
 import { actSummary } from "../talent/queries.js";
 import { talents } from "../talent/tables.js";

@@ -3,9 +3,9 @@ import { availabilityOn } from "../availability/labels.js";
 import { bids } from "../bids/tables.js";
 import { gigColumns } from "../gigs/queries.js";
 import { gigs } from "../gigs/tables.js";
+import { given } from "../platform/statementInput.js";
 import { scoreSql } from "./scoreSql.js";
 import { act } from "./search.js";
-import { given } from "./statementInput.js";
 import { gigMarks } from "./tables.js";
 
 const MAX_ACTS_ON_A_CARD = 12;

@@ -1,11 +1,11 @@
 import { and, eq, sql } from "drizzle-orm";
 import { availabilityOn } from "../availability/labels.js";
 import { gigs } from "../gigs/tables.js";
+import { given } from "../platform/statementInput.js";
 import { folded } from "../platform/textSearch.js";
 import { distanceKmSql } from "./geoSql.js";
 import { scoreSql } from "./scoreSql.js";
 import { act } from "./search.js";
-import { given } from "./statementInput.js";
 import { gigMarks } from "./tables.js";
 
 const isOpen = sql`${gigs.status} = 'open' and ${gigs.bidDeadline} > ${given("now", "timestamptz")}`;

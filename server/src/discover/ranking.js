@@ -5,6 +5,7 @@ import { MAX as LAST_ID } from "uuid";
 import * as z from "zod";
 import { gigs } from "../gigs/tables.js";
 import { pageOf, readCursor } from "../platform/paging.js";
+import { given, givenRows } from "../platform/statementInput.js";
 import { statement } from "../platform/statements.js";
 import { selectCards, withBestScore } from "./cards.js";
 import { isNotHidden, isOnOffer, suitsAct, survivesCloserLook } from "./filters.js";
@@ -12,7 +13,6 @@ import { constant, distanceKmSql, liesInStrip, stripsAround } from "./geoSql.js"
 import { bandsOf, lanesOf } from "./plan.js";
 import { budgetOverlaps, scoreAt } from "./scoreSql.js";
 import { PREFERENCE_TYPES, readSearch } from "./search.js";
-import { given, givenRows } from "./statementInput.js";
 
 // `offset 0` keeps a subquery whole, so that the statement runs in the order it is written in.
 

@@ -1,10 +1,10 @@
 import { BOUNDARY_KM } from "@talent-booking/domain/geo";
 import { and, eq } from "drizzle-orm";
 import { requireCity } from "../cities/places.js";
+import { givenRows } from "../platform/statementInput.js";
 import { statement } from "../platform/statements.js";
 import { mayActFor, requireAct } from "../talent/authority.js";
 import { talents } from "../talent/tables.js";
-import { givenRows } from "./statementInput.js";
 
 const MAX_WORDS = 8;
 

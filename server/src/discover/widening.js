@@ -3,11 +3,11 @@ import { widerRadii } from "@talent-booking/domain/matching";
 import { and, sql } from "drizzle-orm";
 import { gigs } from "../gigs/tables.js";
 import { invalidField } from "../platform/errors.js";
+import { given } from "../platform/statementInput.js";
 import { statement } from "../platform/statements.js";
 import { isNotHidden, isOnOffer, survivesCloserLook } from "./filters.js";
 import { distanceKmSql, liesInStrip, stripsAround } from "./geoSql.js";
 import { act, readSearch, searchRadiusKm } from "./search.js";
-import { given } from "./statementInput.js";
 
 const countBeyondReach = statement(({ db }, _values, variant) => {
   const radiusKm = given("radiusKm", "float8");

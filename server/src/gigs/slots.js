@@ -41,9 +41,13 @@ export async function requireNoSlot(ctx, gig, talentId) {
     throw conflict("already_booked");
 }
 
-export async function takeSlot(ctx, gig, talentId) {
+export function requireRoom(gig) {
   if (gig.status === "cancelled") throw conflict("gig_cancelled");
   if (gig.status === "filled") throw conflict("gig_filled");
+}
+
+export async function takeSlot(ctx, gig, talentId) {
+  requireRoom(gig);
   await requireNoSlot(ctx, gig, talentId);
   await endGigOffers(ctx, gig, "already_booked", talentId);
   await countSlots(ctx, gig, gig.slotsFilled + 1);

@@ -13,7 +13,7 @@ import { selectLeftPending } from "../roster/leftPending.js";
 import { isActiveLinkOf } from "../roster/links.js";
 import { rosterLinks } from "../roster/tables.js";
 import { sideOf } from "../talent/authority.js";
-import { inScope, isActInScope } from "./scope.js";
+import { inScope, isActInScope } from "../talent/scope.js";
 
 const COLUMN_TYPES = {
   kind: "text",

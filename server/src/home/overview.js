@@ -7,8 +7,8 @@ import { offers } from "../offers/tables.js";
 import { invoices, payouts, transfers } from "../payments/tables.js";
 import { isOneOf } from "../platform/columns.js";
 import { firstRow, statement } from "../platform/statements.js";
+import { inScope, isActInScope } from "../talent/scope.js";
 import { listNeeds } from "./needs.js";
-import { inScope, isActInScope } from "./scope.js";
 
 const NEEDS_SHOWN = 3;
 const BOOKINGS_SHOWN = 3;

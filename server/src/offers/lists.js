@@ -1,8 +1,8 @@
 import { id as idSchema, instant } from "@talent-booking/domain/schemas/fields";
 import { and, desc, eq, isNotNull, isNull, lt, not, sql } from "drizzle-orm";
 import * as z from "zod";
-import { given } from "../discover/statementInput.js";
 import { pageOf, readCursor } from "../platform/paging.js";
+import { given } from "../platform/statementInput.js";
 import { firstRow, statement } from "../platform/statements.js";
 import { rosterLinks } from "../roster/tables.js";
 import { isPartyTo, linkIsActive } from "../talent/authority.js";

@@ -1,7 +1,7 @@
 import { eq } from "drizzle-orm";
 import { openThread } from "../chat/threads.js";
 import { eventOf } from "../cities/places.js";
-import { requireNoSlot } from "../gigs/slots.js";
+import { requireNoSlot, requireRoom } from "../gigs/slots.js";
 import { lockOwnGig } from "../gigs/state.js";
 import { notify } from "../notifications/notify.js";
 import { newId } from "../platform/columns.js";
@@ -15,8 +15,7 @@ import { scheduleOfferTimer } from "./timers.js";
 
 async function lockGigWithRoom(ctx, { gigId, talentId, currency }) {
   const gig = await lockOwnGig(ctx, gigId);
-  if (gig.status === "cancelled") throw conflict("gig_cancelled");
-  if (gig.status === "filled") throw conflict("gig_filled");
+  requireRoom(gig);
   if (gig.endAt <= ctx.clock.now()) throw conflict("gig_over");
   if (currency !== gig.currency)
     throw invalidField("currency", "gigCurrency", { currency: gig.currency });

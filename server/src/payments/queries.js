@@ -4,7 +4,8 @@ import { alias } from "drizzle-orm/pg-core";
 import { bookings } from "../bookings/tables.js";
 import { newestFirstList } from "../platform/paging.js";
 import { firstRow } from "../platform/statements.js";
-import { isPartyTo, mayActFor } from "../talent/authority.js";
+import { mayActFor } from "../talent/authority.js";
+import { inScope } from "../talent/scope.js";
 import { talents } from "../talent/tables.js";
 import { invoices, payouts, transfers } from "./tables.js";
 
@@ -35,7 +36,7 @@ export const listInvoices = newestFirstList(
   invoices.id,
   (ctx, { talentId }) => ({
     select: selectInvoices(ctx),
-    where: and(isPartyTo(ctx.user, invoices), talentId && eq(invoices.talentId, talentId)),
+    where: inScope(ctx, invoices, talentId),
   }),
   presentInvoice,
 );
@@ -67,7 +68,7 @@ export const findPayout = firstRow((ctx, { bookingId }) =>
 );
 
 /** A representative also keeps the lines on which they earned commission for an act that has left. */
-export const visiblePayouts = (user) =>
+const visiblePayouts = (user) =>
   user.role === "representative"
     ? or(mayActFor(user, payouts.talentId), eq(payouts.repUserId, user.id))
     : mayActFor(user, payouts.talentId);

@@ -18,7 +18,7 @@ export function found(record) {
   return record;
 }
 
-export class InvalidInput extends Refusal {
+class InvalidInput extends Refusal {
   constructor(issues) {
     super(400, "invalid_input");
     this.issues = issues;

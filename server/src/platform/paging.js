@@ -31,12 +31,6 @@ export function pageOf(rows, limit, positionOf, present = (row) => row) {
   return { items: rows.slice(0, limit).map((row) => present(row)), nextCursor };
 }
 
-/** The `after` condition and the `order` of a list that runs newest first by its id column. */
-export function newestFirst(idColumn, cursor) {
-  const lastId = readCursor(cursor, id);
-  return { after: lastId && lt(idColumn, lastId), order: desc(idColumn) };
-}
-
 /**
  * A paged list, newest first by `idColumn`. `build(ctx, filters, choices)` is a `statement` that gives
  * `{ select, where }`; the list is then called with `(ctx, { cursor, limit, ...filters }, choices)`.

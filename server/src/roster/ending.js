@@ -1,10 +1,8 @@
-import { and, eq, inArray, ne, notInArray } from "drizzle-orm";
-import { endBidsWhere } from "../bids/ending.js";
+import { and, eq, ne, notInArray } from "drizzle-orm";
+import { endBidsOfActs } from "../bids/ending.js";
 import { bids } from "../bids/tables.js";
 import { bookings } from "../bookings/tables.js";
 import { calendarFeeds } from "../calendar/tables.js";
-import { gigs } from "../gigs/tables.js";
-import { announce } from "../notifications/notify.js";
 import { offerIsLive } from "../offers/conditions.js";
 import { endOffersWhere } from "../offers/ending.js";
 import { offers } from "../offers/tables.js";
@@ -65,18 +63,11 @@ export async function previewRemoval(ctx, talentId) {
 
 async function retireManagedAct(ctx, act) {
   await ctx.db.update(talents).set({ published: false }).where(eq(talents.id, act.id));
-  const ended = await endBidsWhere(ctx, eq(bids.talentId, act.id), "act_left");
+  await endBidsOfActs(ctx, [act.id]);
   await endOffersWhere(ctx, eq(offers.talentId, act.id), "act_left");
   // Counted last: ending a deal waits for anyone who is accepting it, so their booking is seen here.
   const obstacle = obstacleOf(act, await countStakes(ctx, act));
   if (obstacle) throw conflict(obstacle);
-
-  const gigIds = ended.map(({ gigId }) => gigId);
-  const organizers = await ctx.db
-    .selectDistinct({ organizerId: gigs.organizerId })
-    .from(gigs)
-    .where(inArray(gigs.id, gigIds));
-  await announce(ctx, ...organizers);
 }
 
 /** Ends an act's link, as its representative or its owner, and returns the link. */

@@ -1,5 +1,5 @@
 import { and, eq } from "drizzle-orm";
-import { isPartyTo, mayActFor } from "../talent/authority.js";
+import { isPartyTo, mayActFor } from "./authority.js";
 
 /** The user's rows of `table`, narrowed to one act if `talentId` is given. */
 export const inScope = ({ user }, table, talentId) =>
