@@ -23,7 +23,9 @@ test("an agent's day: import, bid for two acts, counter, sign, read the statemen
   await tap(page, "Import");
   const chooser = page.waitForEvent("filechooser");
   await tap(page, "Choose a file");
-  await (await chooser).setFiles({
+  await (
+    await chooser
+  ).setFiles({
     name: "acts.csv",
     mimeType: "text/csv",
     buffer: Buffer.from(SPREADSHEET),

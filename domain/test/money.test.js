@@ -2,7 +2,14 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { CURRENCY_CODES, isCurrency, minorDigits } from "../src/currencies.js";
-import { amountToText, formatMoney, formatMoneyRange, MAX_AMOUNT, shareOf, toBasisPoints } from "../src/money.js";
+import {
+  amountToText,
+  formatMoney,
+  formatMoneyRange,
+  MAX_AMOUNT,
+  shareOf,
+  toBasisPoints,
+} from "../src/money.js";
 import { cancellationAward, splitCharge, splitDeposit } from "../src/settlement.js";
 import { HOUR } from "../src/time.js";
 import { parseAmount, parsePercent } from "../src/typedNumbers.js";
@@ -25,14 +32,24 @@ const SETTLEMENTS = [
 
 for (const [fee, award, rate, charge, refund, net, commission, platform] of SETTLEMENTS) {
   test(`a fee of ${fee} with ${award} awarded at ${rate}%`, () => {
-    assert.deepEqual(splitCharge({ fee, award, commissionBp: toBasisPoints(rate) }), { charge, award, refund, net, commission, platform });
+    assert.deepEqual(splitCharge({ fee, award, commissionBp: toBasisPoints(rate) }), {
+      charge,
+      award,
+      refund,
+      net,
+      commission,
+      platform,
+    });
   });
 }
 
 test("a share equals exact arithmetic, rounded half up", () => {
   fc.assert(
     fc.property(anyAmount, fc.integer({ min: 0, max: 10000 }), (amount, basisPoints) => {
-      assert.equal(BigInt(shareOf(amount, basisPoints)), (BigInt(amount) * BigInt(basisPoints) + 5000n) / 10000n);
+      assert.equal(
+        BigInt(shareOf(amount, basisPoints)),
+        (BigInt(amount) * BigInt(basisPoints) + 5000n) / 10000n,
+      );
       const { deposit, balance } = splitDeposit(amount, basisPoints);
       assert.equal(deposit + balance, amount);
     }),
@@ -41,11 +58,19 @@ test("a share equals exact arithmetic, rounded half up", () => {
 });
 
 test("the shares of any settlement are whole, never negative, and add up to the charge", () => {
-  const deals = anyAmount.chain((fee) => fc.record({ fee: fc.constant(fee), award: fc.integer({ min: 0, max: fee }), commissionBp: fc.integer({ min: 0, max: 5000 }) }));
+  const deals = anyAmount.chain((fee) =>
+    fc.record({
+      fee: fc.constant(fee),
+      award: fc.integer({ min: 0, max: fee }),
+      commissionBp: fc.integer({ min: 0, max: 5000 }),
+    }),
+  );
   fc.assert(
     fc.property(deals, (deal) => {
       const { charge, net, commission, platform, refund } = splitCharge(deal);
-      assert.ok([net, commission, platform, refund].every((share) => Number.isInteger(share) && share >= 0));
+      assert.ok(
+        [net, commission, platform, refund].every((share) => Number.isInteger(share) && share >= 0),
+      );
       assert.equal(net + commission + platform + refund, charge);
       assert.equal(net + commission, deal.award);
     }),
@@ -64,20 +89,47 @@ test("only an organizer cancelling inside the window pays the cancellation fee",
 
 test("amounts are read as people type them", () => {
   const typed = {
-    USD: { 19.99: 1999, "$1,800": 180000, "1 800": 180000, "1,234.56": 123456, "usd 20": 2000, "1.500,00": 150000, ".5": 50 },
-    EUR: { "123,00": 12300, "1.234,56": 123456, "1.234,56 €": 123456, "1\u202f234,5": 123450, "1.500": 150000 },
+    USD: {
+      19.99: 1999,
+      "$1,800": 180000,
+      "1 800": 180000,
+      "1,234.56": 123456,
+      "usd 20": 2000,
+      "1.500,00": 150000,
+      ".5": 50,
+    },
+    EUR: {
+      "123,00": 12300,
+      "1.234,56": 123456,
+      "1.234,56 €": 123456,
+      "1\u202f234,5": 123450,
+      "1.500": 150000,
+    },
     JPY: { 50000: 50000, "50,000": 50000, "¥50.000": 50000, "５００": 500 },
     KWD: { 1.234: 1234 },
     INR: { "₹1,00,000": 10000000 },
   };
   for (const [currency, cases] of Object.entries(typed)) {
-    for (const [text, value] of Object.entries(cases)) assert.deepEqual(parseAmount(text, currency), { value }, `${currency} ${text}`);
+    for (const [text, value] of Object.entries(cases))
+      assert.deepEqual(parseAmount(text, currency), { value }, `${currency} ${text}`);
   }
 });
 
 test("an amount that cannot be read names its cause", () => {
-  const causes = { 19.9999: "tooPrecise", 19.999: "ambiguousNumber", "-5": "negative", "-$5": "negative", "1e5": "notANumber", abc: "notANumber", "": "required", "1,2,3": "badGrouping", "€5": "otherCurrency", 99999999999: "amountTooLarge" };
-  for (const [text, problem] of Object.entries(causes)) assert.equal(parseAmount(text, "USD").problem, problem, text);
+  const causes = {
+    19.9999: "tooPrecise",
+    19.999: "ambiguousNumber",
+    "-5": "negative",
+    "-$5": "negative",
+    "1e5": "notANumber",
+    abc: "notANumber",
+    "": "required",
+    "1,2,3": "badGrouping",
+    "€5": "otherCurrency",
+    99999999999: "amountTooLarge",
+  };
+  for (const [text, problem] of Object.entries(causes))
+    assert.equal(parseAmount(text, "USD").problem, problem, text);
   assert.equal(parseAmount("10.5", "JPY").problem, "wholeNumber");
 });
 
@@ -98,6 +150,9 @@ test("percentages take a comma, a sign and two decimals", () => {
 test("currencies have ISO 4217 digits, and metals and test codes are not money", () => {
   assert.deepEqual(["USD", "JPY", "KWD", "IQD"].map(minorDigits), [2, 0, 3, 3]);
   assert.deepEqual(["XOF", "XAU", "XTS"].map(isCurrency), [true, false, false]);
-  assert.deepEqual([formatMoney(180000, "USD"), formatMoney(1990, "USD"), formatMoney(55555, "JPY")], ["$1,800", "$19.90", "¥55,555"]);
+  assert.deepEqual(
+    [formatMoney(180000, "USD"), formatMoney(1990, "USD"), formatMoney(55555, "JPY")],
+    ["$1,800", "$19.90", "¥55,555"],
+  );
   assert.equal(formatMoneyRange(150000, 220000, "USD"), "$1,500–2,200");
 });

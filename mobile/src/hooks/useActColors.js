@@ -10,7 +10,9 @@ export function useActColors() {
   const { acts } = useActingFor();
   return useMemo(() => {
     const ids = acts.map(({ id }) => id).sort();
-    const byId = new Map(ids.map((id, index) => [id, `hsl(${hueAt(index)}, 75%, ${index % 2 ? 30 : 42}%)`]));
+    const byId = new Map(
+      ids.map((id, index) => [id, `hsl(${hueAt(index)}, 75%, ${index % 2 ? 30 : 42}%)`]),
+    );
     return (talentId) => byId.get(talentId) ?? colors.muted;
   }, [acts]);
 }

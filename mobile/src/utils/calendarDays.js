@@ -5,7 +5,11 @@ export function groupByDay(entries, { from, to }) {
   const byDay = new Map();
   for (const entry of entries) {
     const last = entry.lastDay < to ? entry.lastDay : to;
-    for (let day = entry.firstDay > from ? entry.firstDay : from; day <= last; day = addDays(day, 1)) {
+    for (
+      let day = entry.firstDay > from ? entry.firstDay : from;
+      day <= last;
+      day = addDays(day, 1)
+    ) {
       if (!byDay.has(day)) byDay.set(day, []);
       byDay.get(day).push(entry);
     }

@@ -12,7 +12,10 @@ configure({ asyncUtilTimeout: 60_000 });
 
 // A pending clean-up of the cache would keep Jest from exiting.
 queryClient.setQueryDefaults([], { gcTime: Infinity });
-queryClient.setDefaultOptions({ ...queryClient.getDefaultOptions(), mutations: { gcTime: Infinity } });
+queryClient.setDefaultOptions({
+  ...queryClient.getDefaultOptions(),
+  mutations: { gcTime: Infinity },
+});
 
 /** Waits until nothing on screen is still loading. */
 export const settled = () => waitFor(() => expect(queryClient.isFetching()).toBe(0));

@@ -1,5 +1,12 @@
 // Takes away what Hermes, the phones' engine, does not have, so that using it fails here too.
-for (const name of ["PluralRules", "RelativeTimeFormat", "ListFormat", "DisplayNames", "Segmenter", "Locale"]) {
+for (const name of [
+  "PluralRules",
+  "RelativeTimeFormat",
+  "ListFormat",
+  "DisplayNames",
+  "Segmenter",
+  "Locale",
+]) {
   delete Intl[name];
 }
 delete Intl.NumberFormat.prototype.formatToParts;

@@ -28,7 +28,10 @@ export default function EntryCard({ entry, color }) {
       left={<EntryMark kind={kind} color={color} size={14} />}
       title={entry.title ?? t("notAvailable")}
       subtitle={stageName}
- facts={[{ icon: Clock, text: when }, { icon: MapPin, text: entry.city }]}
+      facts={[
+        { icon: Clock, text: when },
+        { icon: MapPin, text: entry.city },
+      ]}
       right={
         <Column gap={4} style={styles.tags}>
           {kind === "confirmed" ? (

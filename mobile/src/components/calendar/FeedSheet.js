@@ -70,7 +70,11 @@ export default function FeedSheet({ talentId, name, onClose }) {
           return feed ? (
             <OpenFeed feed={feed} />
           ) : (
-            <Button label={t("feed.create")} busy={open.busy} onPress={() => open.run({ talentId })} />
+            <Button
+              label={t("feed.create")}
+              busy={open.busy}
+              onPress={() => open.run({ talentId })}
+            />
           );
         }}
       </QueryBoundary>

@@ -15,8 +15,18 @@ const SHORTCUTS = [
   { name: "inbox", icon: Inbox, tone: "waiting", tab: "/inbox" },
   { name: "bookings", icon: CalendarCheck, tone: "done", tab: "/bookings" },
   { name: "calendar", icon: CalendarDays, tone: "info", path: (id) => `/calendar?talentId=${id}` },
-  { name: "availability", icon: CalendarOff, tone: "over", path: (id) => `/act/${id}/availability` },
-  { name: "statement", icon: ChartColumn, tone: "violet", path: (id) => `/statements?talentId=${id}` },
+  {
+    name: "availability",
+    icon: CalendarOff,
+    tone: "over",
+    path: (id) => `/act/${id}/availability`,
+  },
+  {
+    name: "statement",
+    icon: ChartColumn,
+    tone: "violet",
+    path: (id) => `/statements?talentId=${id}`,
+  },
 ];
 
 /** A tab shows the act that the switcher names, so `onOpenTab` chooses this one first. */

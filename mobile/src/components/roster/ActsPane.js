@@ -60,7 +60,12 @@ export default function ActsPane(frame) {
         }
         empty={
           q ? (
-            <EmptyNotice icon={SearchX} tone="over" title={t("noMatch")} message={t("searchHint")} />
+            <EmptyNotice
+              icon={SearchX}
+              tone="over"
+              title={t("noMatch")}
+              message={t("searchHint")}
+            />
           ) : (
             <EmptyNotice icon={Users} title={t("empty.title")} message={t("empty.message")} />
           )

@@ -17,11 +17,7 @@ export default function AgencyCard({ agencyName, representativeName, commissionP
       }
     >
       <Divider />
-      <RateExample
-        commissionPct={commissionPct}
-        currency={currency}
-        label={t("rate.youKeep")}
-      />
+      <RateExample commissionPct={commissionPct} currency={currency} label={t("rate.youKeep")} />
     </ListCard>
   );
 }

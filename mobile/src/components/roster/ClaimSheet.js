@@ -23,7 +23,12 @@ export default function ClaimSheet({ claim, onFound, onClaimed, onClose }) {
       subtitle={t("claim.terms", { agency: claim.agencyName })}
       onClose={onClose}
       footer={
-        <Button grow label={t("claim.agree")} busy={accept.busy} onPress={() => accept.run(claim)} />
+        <Button
+          grow
+          label={t("claim.agree")}
+          busy={accept.busy}
+          onPress={() => accept.run(claim)}
+        />
       }
     >
       <AgencyCard {...claim} />

@@ -45,10 +45,18 @@ export default function CommissionSheet({ link, onClose }) {
         />
       </Form>
       {typed ? (
-        <RateExample {...typed} currency={currency} label={t("rate.actKeeps", { name: stageName })} />
+        <RateExample
+          {...typed}
+          currency={currency}
+          label={t("rate.actKeeps", { name: stageName })}
+        />
       ) : null}
       {needsApproval ? (
-        <Banner tone="waiting" icon={Clock} message={t("rate.needsApproval", { name: stageName })} />
+        <Banner
+          tone="waiting"
+          icon={Clock}
+          message={t("rate.needsApproval", { name: stageName })}
+        />
       ) : null}
     </Sheet>
   );

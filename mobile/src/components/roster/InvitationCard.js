@@ -9,7 +9,9 @@ export default function InvitationCard({ link, onPress }) {
   return (
     <ListCard
       title={t("invitation.named", { code: link.inviteCode })}
-      subtitle={[link.label, `${format.percent(link.commissionPct)} · ${expiry}`].filter(Boolean).join("\n")}
+      subtitle={[link.label, `${format.percent(link.commissionPct)} · ${expiry}`]
+        .filter(Boolean)
+        .join("\n")}
       left={<Avatar tone="over" name={link.label} />}
       right={<StatusPill kind="link" status="invited" />}
       onPress={onPress}

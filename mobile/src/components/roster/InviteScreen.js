@@ -29,7 +29,9 @@ export default function InviteScreen() {
   return (
     <Screen
       title={t("invitation.title")}
-      subtitle={offer && `${offer.code} · ${t("code.expiresIn", { span: format.until(offer.expiresAt) })}`}
+      subtitle={
+        offer && `${offer.code} · ${t("code.expiresIn", { span: format.until(offer.expiresAt) })}`
+      }
       footer={
         offer && !offer.obstacle ? (
           <>

@@ -33,7 +33,10 @@ export default function LeftPendingCard({ item }) {
       subtitle={t(`leftPending.${kind}.madeBy`, { agency })}
       facts={[
         { icon: CalendarDays, text: format.day(item.startAt, item.timeZone) },
-        { icon: Percent, text: t("leftPending.rate", { rate: format.percent(item.commissionPct) }) },
+        {
+          icon: Percent,
+          text: t("leftPending.rate", { rate: format.percent(item.commissionPct) }),
+        },
       ]}
       amount={format.money(item.amount, item.currency)}
       onPress={() => openScreen(`/${kind === "bid" ? "gig" : "offer"}/${subjectId}`)}

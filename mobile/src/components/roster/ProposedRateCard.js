@@ -30,7 +30,13 @@ export default function ProposedRateCard({ link }) {
       </AppText>
       <AppText color="waiting">{t("proposal.message", rates)}</AppText>
       <Row>
-        <Button grow compact variant="outline" label={t("proposal.decline")} {...answering(false)} />
+        <Button
+          grow
+          compact
+          variant="outline"
+          label={t("proposal.decline")}
+          {...answering(false)}
+        />
         <Button grow compact label={t("proposal.approve", rates)} {...answering(true)} />
       </Row>
     </Card>

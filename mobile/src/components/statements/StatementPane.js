@@ -106,7 +106,9 @@ export default function StatementPane({ talentId = null, firstPeriod, ...frame }
       <PagedList
         {...list}
         header={header}
-        empty={<EmptyNotice icon={ChartColumn} title={t("empty.title")} message={t("empty.message")} />}
+        empty={
+          <EmptyNotice icon={ChartColumn} title={t("empty.title")} message={t("empty.message")} />
+        }
       />
     </Screen>
   );

@@ -24,7 +24,8 @@ export default {
     day: "Nada el {{day}}",
     month: "Nada este mes",
     agenda: "Nada en el próximo año",
-    message: "Aquí aparecen reservas, ofertas, propuestas y días bloqueados. Busca eventos en Descubrir.",
+    message:
+      "Aquí aparecen reservas, ofertas, propuestas y días bloqueados. Busca eventos en Descubrir.",
   },
   feed: {
     open: "Suscribirse",
