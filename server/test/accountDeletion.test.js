@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { test } from "node:test";
 import { DAY } from "@talent-booking/domain/time";
 import { sql } from "drizzle-orm";
+import { represent } from "../src/demo/representation.js";
 import { uploads } from "../src/uploads/tables.js";
 import { assertHas, assertRefused } from "./support/assertions.js";
 import { TEST_NUMBERS } from "./support/marketplace.js";
@@ -46,8 +47,7 @@ async function perform(organizer, booking) {
 test("a confirmed booking holds all three parties back, and the refusal changes nothing", async () => {
   const [organizer, agent] = [await market.organizer(), await market.representative()];
   const act = await market.talent();
-  const { inviteCode } = await agent.post("/roster/invites", { commissionPct: 10 });
-  await act.post(`/roster/invites/${inviteCode}/accept`);
+  await represent(agent, act, 10);
   await market.book({ organizer, act });
   const draft = await market.book({ organizer, act, to: "draft" });
 
@@ -162,8 +162,7 @@ test("a representative takes managed acts along; an owned act carries on, with n
   const agent = await market.representative({ agencyName: "Xylo Agency", displayName: "Xylo Kim" });
   const managed = await market.managedAct(agent, { stageName: "Xylo Band" });
   const owned = await market.talent();
-  const { inviteCode } = await agent.post("/roster/invites", { commissionPct: 20 });
-  await owned.post(`/roster/invites/${inviteCode}/accept`);
+  await represent(agent, owned, 20);
   const ending = await market.book({ organizer, act: managed, to: "draft" });
   const staying = await market.book({ organizer, act: owned, to: "draft" });
 

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import { describe, test } from "node:test";
 import { DAY } from "@talent-booking/domain/time";
+import { represent } from "../src/demo/representation.js";
 import { messagesOf } from "../src/platform/i18n.js";
 import { assertHas, assertRefused } from "./support/assertions.js";
 import { useMarketplace } from "./support/useMarketplace.js";
@@ -158,8 +159,7 @@ describe("notifications", () => {
 
   test("an act's owner is told what its representative does for it", async () => {
     const owner = await market.talent({ stageName: "Juniper Lane" });
-    const { inviteCode } = await agency.post("/roster/invites", { commissionPct: 10 });
-    await owner.post(`/roster/invites/${inviteCode}/accept`);
+    await represent(agency, owner, 10);
     const { id } = await market.book({
       organizer,
       act: { ...agency, talentId: owner.talentId },

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import { setTimeout } from "node:timers/promises";
 import { DAY, HOUR } from "@talent-booking/domain/time";
+import { represent } from "../src/demo/representation.js";
 import { assertHas, assertRefused, statusesOf } from "./support/assertions.js";
 import { cityNamed } from "./support/marketplace.js";
 import { useMarketplace } from "./support/useMarketplace.js";
@@ -259,8 +260,7 @@ describe("a lineup", () => {
 describe("races", () => {
   test("an act and its representative bidding at the same moment leave one pending bid", async () => {
     const owner = await market.talent();
-    const { inviteCode } = await agency.post("/roster/invites", { commissionPct: 10 });
-    await owner.post(`/roster/invites/${inviteCode}/accept`);
+    await represent(agency, owner, 10);
     const gig = await market.postGig(organizer);
     assert.deepEqual(
       await statusesOf([

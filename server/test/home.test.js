@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { HOUR } from "@talent-booking/domain/time";
 import { offersOf } from "../src/demo/offers.js";
+import { represent } from "../src/demo/representation.js";
 import { assertHas, assertRefused } from "./support/assertions.js";
 import { TEST_NUMBERS } from "./support/marketplace.js";
 import { useMarketplace } from "./support/useMarketplace.js";
@@ -17,12 +18,6 @@ async function perform(organizer, ...bookings) {
   await market.goTo(Math.max(...bookings.map(({ endAt }) => +new Date(endAt))));
   for (const { id } of bookings) await organizer.post(`/bookings/${id}/confirm-performed`);
   await market.runJobs();
-}
-
-async function represent(representative, act) {
-  const { inviteCode } = await representative.post("/roster/invites", { commissionPct: 10 });
-  await act.post(`/roster/invites/${inviteCode}/accept`);
-  return { ...representative, talentId: act.talentId };
 }
 
 test("Home is empty for a new user of each role", async () => {
@@ -181,7 +176,7 @@ test("a representative sees the whole roster or one act, and nobody else's", asy
 
 test("an owner is asked about a higher rate, a new account and what a former representative left", async () => {
   const [organizer, owner] = [await market.organizer(), await market.talent(published)];
-  const agent = await represent(await market.representative(), owner);
+  const agent = await represent(await market.representative(), owner, 10);
   await agent.patch(`/roster/${owner.talentId}`, { commissionPct: 12.5 });
   await agent.put(`/talent/${owner.talentId}/payout-account`, {
     accountNumber: TEST_NUMBERS.failingAccount,

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { MAX_SHEET_BYTES } from "@talent-booking/domain/rosterSheets";
+import { represent } from "../src/demo/representation.js";
 import { assertHas, assertRefused } from "./support/assertions.js";
 import { useMarketplace } from "./support/useMarketplace.js";
 
@@ -100,8 +101,7 @@ test("the export imports back unchanged, and an act with an owner is not a file'
   const agent = await market.representative();
   await market.managedAct(agent, { stageName: "=1+1", city: "Portland, Maine" });
   const owner = await market.talent({ stageName: "Own Boss" });
-  const { inviteCode } = await agent.post("/roster/invites", { commissionPct: 10 });
-  await owner.post(`/roster/invites/${inviteCode}/accept`);
+  await represent(agent, owner, 10);
 
   const file = await agent.get("/roster/export.csv");
   assert.ok(file.includes(`"'=1+1"`));

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import { DAY, HOUR } from "@talent-booking/domain/time";
 import { eq, sql } from "drizzle-orm";
+import { represent } from "../src/demo/representation.js";
 import { auditLedger } from "../src/payments/audit.js";
 import { ledgerEntries, testGatewayOperations } from "../src/payments/tables.js";
 import { assertHas, assertRefused } from "./support/assertions.js";
@@ -329,8 +330,7 @@ describe("payout accounts", () => {
 
   test("an account set by the representative of an owned act waits for its owner", async () => {
     const owner = await market.talent({ account: null });
-    const { inviteCode } = await agency.post("/roster/invites", { commissionPct: 10 });
-    await owner.post(`/roster/invites/${inviteCode}/accept`);
+    await represent(agency, owner, 10);
     const path = `/talent/${owner.talentId}/payout-account`;
     const replaced = await agency.put(path, { accountNumber: TEST_NUMBERS.failingAccount });
     const proposed = await agency.put(path, { accountNumber: TEST_NUMBERS.account });

@@ -1,10 +1,11 @@
 import { bidTable } from "@talent-booking/domain/states/bid";
 import { decide } from "@talent-booking/domain/states/machine";
-import { and, eq, inArray, sql } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import { gigNotice } from "../gigs/state.js";
 import { gigs } from "../gigs/tables.js";
 import { announce, notify } from "../notifications/notify.js";
 import { statement } from "../platform/statements.js";
+import { bidIsPending } from "./conditions.js";
 import { bids } from "./tables.js";
 
 const ACTION_BY_REASON = {
@@ -22,7 +23,7 @@ export function endBidsWhere(ctx, where, endReason) {
   return ctx.db
     .update(bids)
     .set({ status: to, endReason })
-    .where(and(where, sql`${bids.status} = 'pending'`))
+    .where(and(where, bidIsPending))
     .returning();
 }
 

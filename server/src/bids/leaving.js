@@ -1,5 +1,6 @@
 import { and, eq, inArray, or } from "drizzle-orm";
 import { gigs } from "../gigs/tables.js";
+import { bidIsPending } from "./conditions.js";
 import { endBidsOfActs } from "./ending.js";
 import { bids } from "./tables.js";
 
@@ -10,7 +11,7 @@ export default {
     await ctx.db
       .update(bids)
       .set({ repUserId: null, commissionBp: 0 })
-      .where(and(eq(bids.repUserId, userId), eq(bids.status, "pending")));
+      .where(and(eq(bids.repUserId, userId), bidIsPending));
   },
 
   async erase(ctx, { userId, talentIds }) {

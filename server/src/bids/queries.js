@@ -14,6 +14,7 @@ import { firstRow, statement } from "../platform/statements.js";
 import { mayActFor, sideOf } from "../talent/authority.js";
 import { actSummary } from "../talent/queries.js";
 import { talents } from "../talent/tables.js";
+import { bidIsPending } from "./conditions.js";
 import { bids } from "./tables.js";
 
 /** Bids are sealed: only the gig's organizer and the bidder's own side see one. */
@@ -41,7 +42,7 @@ export function selectBids(ctx) {
       talent: actSummary,
       placedByName: publicNameOf(users),
       bookingStatus: bookings.status,
-      overlaps: sql`${bids.status} = 'pending' and ${overlapsBooking(bids.talentId, gigs.startAt, gigs.endAt)}`,
+      overlaps: sql`${bidIsPending} and ${overlapsBooking(bids.talentId, gigs.startAt, gigs.endAt)}`,
     })
     .from(bids)
     .innerJoin(gigs, eq(gigs.id, bids.gigId))

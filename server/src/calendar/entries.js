@@ -5,6 +5,7 @@ import { and, eq, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 import { sharesDays } from "../availability/labels.js";
 import { blockedDays } from "../availability/tables.js";
+import { bidIsPending } from "../bids/conditions.js";
 import { bids } from "../bids/tables.js";
 import { bookings } from "../bookings/tables.js";
 import { holdsSlot } from "../gigs/slots.js";
@@ -66,7 +67,7 @@ const readEntries = statement((ctx, { talentId, from, to }) => {
       record: bids,
       event: gigs,
       startAt: gigs.startAt,
-      where: sql`${bids.status} = 'pending' and ${gigs.startAt} > ${ctx.clock.now()}`,
+      where: sql`${bidIsPending} and ${gigs.startAt} > ${ctx.clock.now()}`,
     }),
     entriesOf("block", { record: blockedDays }),
   )

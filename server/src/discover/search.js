@@ -1,9 +1,9 @@
 import { BOUNDARY_KM } from "@talent-booking/domain/geo";
-import { and, eq } from "drizzle-orm";
 import { requireCity } from "../cities/places.js";
 import { givenRows } from "../platform/statementInput.js";
 import { statement } from "../platform/statements.js";
-import { mayActFor, requireAct } from "../talent/authority.js";
+import { requireAct } from "../talent/authority.js";
+import { isActInScope } from "../talent/scope.js";
 import { talents } from "../talent/tables.js";
 
 const MAX_WORDS = 8;
@@ -22,13 +22,13 @@ export const PREFERENCE_TYPES = {
 /** The acts of a search, inside a statement. */
 export const act = givenRows("act", { talentId: "uuid", stageName: "text", ...PREFERENCE_TYPES });
 
-const selectSearchers = statement(({ db, user }, { talentId }) => {
+const selectSearchers = statement((ctx, { talentId }) => {
   const { id, stageName, categories, feeMin, feeMax, currency, lat, lng, travelRadiusKm } = talents;
   const preferences = { categories, feeMin, feeMax, currency, lat, lng, travelRadiusKm };
-  return db
+  return ctx.db
     .select({ talentId: id, stageName, ...preferences })
     .from(talents)
-    .where(and(mayActFor(user, id), talentId && eq(id, talentId)));
+    .where(isActInScope(ctx, id, talentId));
 });
 
 /** The named act, or else every act that the user may act for. */

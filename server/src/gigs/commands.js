@@ -1,6 +1,7 @@
 import { voidsBids } from "@talent-booking/domain/bidPremises";
 import { gigSchema } from "@talent-booking/domain/schemas/gigs";
 import { and, eq, inArray, notInArray } from "drizzle-orm";
+import { bidIsPending } from "../bids/conditions.js";
 import { endPendingBids } from "../bids/ending.js";
 import { bids } from "../bids/tables.js";
 import { bookings } from "../bookings/tables.js";
@@ -113,7 +114,7 @@ async function inviteEarlierBidders(ctx, gig) {
   const stillBidding = ctx.db
     .select({ id: bids.talentId })
     .from(bids)
-    .where(and(eq(bids.gigId, gig.id), eq(bids.status, "pending")));
+    .where(and(eq(bids.gigId, gig.id), bidIsPending));
   const bidders = await ctx.db
     .selectDistinct({ talentId: bids.talentId })
     .from(bids)

@@ -7,6 +7,7 @@ import { and, eq, gt, ne, not, sql } from "drizzle-orm";
 import { users } from "../accounts/tables.js";
 import { organizerSummary } from "../accounts/organizers.js";
 import { availabilityOn } from "../availability/labels.js";
+import { bidIsPending } from "../bids/conditions.js";
 import { latestBids } from "../bids/queries.js";
 import { bids } from "../bids/tables.js";
 import { bookings } from "../bookings/tables.js";
@@ -31,9 +32,9 @@ export const gigColumns = {
 };
 
 const ownGigCounts = {
-  pendingCount: countBids(sql`${bids.status} = 'pending'`),
-  unseenCount: countBids(sql`${bids.status} = 'pending' and ${bids.seenAt} is null`),
-  shortlistCount: countBids(sql`${bids.status} = 'pending' and ${bids.shortlisted}`),
+  pendingCount: countBids(bidIsPending),
+  unseenCount: countBids(sql`${bidIsPending} and ${bids.seenAt} is null`),
+  shortlistCount: countBids(sql`${bidIsPending} and ${bids.shortlisted}`),
 };
 
 function presentOwnGig(ctx, row) {

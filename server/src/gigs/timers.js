@@ -1,5 +1,6 @@
 import { DAY } from "@talent-booking/domain/time";
 import { and, eq } from "drizzle-orm";
+import { bidIsPending } from "../bids/conditions.js";
 import { endPendingBids } from "../bids/ending.js";
 import { bids } from "../bids/tables.js";
 import { announce, notify } from "../notifications/notify.js";
@@ -19,7 +20,7 @@ export const gigTimer = (gig, now) => ({
 });
 
 async function remindOfWaitingBids(ctx, gig) {
-  const count = await ctx.db.$count(bids, and(eq(bids.gigId, gig.id), eq(bids.status, "pending")));
+  const count = await ctx.db.$count(bids, and(eq(bids.gigId, gig.id), bidIsPending));
   if (count === 0) return;
   const isLastDay = gig.startAt - ctx.clock.now() <= DAY;
   const notice = gigNotice(

@@ -2,6 +2,7 @@ import { UNPAID_STATUSES } from "@talent-booking/domain/states/booking";
 import { and, eq, gt, isNotNull, lte, not, or, sql } from "drizzle-orm";
 import { users } from "../accounts/tables.js";
 import { publicNameOf } from "../accounts/users.js";
+import { bidIsPending } from "../bids/conditions.js";
 import { bids } from "../bids/tables.js";
 import { bookings } from "../bookings/tables.js";
 import { gigs } from "../gigs/tables.js";
@@ -92,7 +93,7 @@ const bidsToReview = ({ user, clock }) =>
       dueAt: gigs.startAt,
     },
     sql`from ${gigs} join ${bids} on ${eq(bids.gigId, gigs.id)}
-      where ${and(eq(gigs.organizerId, user.id), gt(gigs.startAt, clock.now()), isOneOf(bids.status, ["pending"]))}
+      where ${and(eq(gigs.organizerId, user.id), gt(gigs.startAt, clock.now()), bidIsPending)}
       group by ${gigs.id}`,
   );
 

@@ -4,6 +4,7 @@ import { bookings } from "../bookings/tables.js";
 import { countUnreadThreads } from "../chat/unread.js";
 import { offerIsLive } from "../offers/conditions.js";
 import { offers } from "../offers/tables.js";
+import { transferIsOwed } from "../payments/conditions.js";
 import { invoices, payouts, transfers } from "../payments/tables.js";
 import { isOneOf } from "../platform/columns.js";
 import { firstRow, statement } from "../platform/statements.js";
@@ -22,7 +23,7 @@ function earnings(ctx, talentId) {
   const ofActs = (column) => isActInScope(ctx, column, talentId);
   return sql`select ${payouts.currency}, ${payouts.net} from ${payouts} where ${ofActs(payouts.talentId)}
     union all select ${transfers.currency}, -${transfers.amount} from ${transfers}
-    where ${ofActs(transfers.holderId)} and ${transfers.status} <> 'paid'`;
+    where ${ofActs(transfers.holderId)} and ${transferIsOwed}`;
 }
 
 const totalsByCurrency = (amounts) =>

@@ -1,11 +1,12 @@
-import { and, eq, inArray, ne } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
+import { transferIsOwed } from "./conditions.js";
 import { cards, payoutAccounts, transfers } from "./tables.js";
 
 export default {
   async obstacle(ctx, { userId, talentIds }) {
     const owed = await ctx.db.$count(
       transfers,
-      and(inArray(transfers.holderId, [userId, ...talentIds]), ne(transfers.status, "paid")),
+      and(inArray(transfers.holderId, [userId, ...talentIds]), transferIsOwed),
     );
     return owed > 0 && "has_unsettled_money";
   },

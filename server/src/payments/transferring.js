@@ -1,5 +1,5 @@
 import { HOUR } from "@talent-booking/domain/time";
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import {
   bookingNotice,
   lockBooking,
@@ -12,6 +12,7 @@ import { contextFor, transact } from "../platform/context.js";
 import { schedule } from "../platform/jobs.js";
 import { firstRow } from "../platform/statements.js";
 import { getPayoutAccounts } from "./accounts.js";
+import { transferIsOwed } from "./conditions.js";
 import { carryOut, gatewayNamed } from "./gateways.js";
 import { markInvoiceRefunded } from "./invoices.js";
 import { transferKey } from "./keys.js";
@@ -113,7 +114,7 @@ export async function retryTransfersTo(ctx, holderId) {
   const owed = await ctx.db
     .select({ key: transfers.key })
     .from(transfers)
-    .where(and(eq(transfers.holderId, holderId), ne(transfers.status, "paid")));
+    .where(and(eq(transfers.holderId, holderId), transferIsOwed));
   await schedule(ctx, ...owed.map(transferJob));
 }
 

@@ -1,4 +1,5 @@
-import { and, eq, ne, notInArray } from "drizzle-orm";
+import { and, eq, notInArray } from "drizzle-orm";
+import { bidIsPending } from "../bids/conditions.js";
 import { endBidsOfActs } from "../bids/ending.js";
 import { bids } from "../bids/tables.js";
 import { bookings } from "../bookings/tables.js";
@@ -7,6 +8,7 @@ import { offerIsLive } from "../offers/conditions.js";
 import { endOffersWhere } from "../offers/ending.js";
 import { offers } from "../offers/tables.js";
 import { dropProposedAccount } from "../payments/accounts.js";
+import { transferIsOwed } from "../payments/conditions.js";
 import { transfers } from "../payments/tables.js";
 import { transact } from "../platform/context.js";
 import { conflict, found } from "../platform/errors.js";
@@ -30,11 +32,8 @@ async function countStakes(ctx, act) {
         bookings,
         and(isLive, eq(bookings.repUserId, act.repUserId)),
       ),
-      payoutsOwed: ctx.db.$count(
-        transfers,
-        and(eq(transfers.holderId, act.id), ne(transfers.status, "paid")),
-      ),
-      pendingBids: ctx.db.$count(bids, and(eq(bids.talentId, act.id), eq(bids.status, "pending"))),
+      payoutsOwed: ctx.db.$count(transfers, and(eq(transfers.holderId, act.id), transferIsOwed)),
+      pendingBids: ctx.db.$count(bids, and(eq(bids.talentId, act.id), bidIsPending)),
       openOffers: ctx.db.$count(offers, and(eq(offers.talentId, act.id), offerIsLive(ctx))),
     })
     .from(talents)

@@ -1,6 +1,7 @@
 import { and, eq, gt, ne, sql } from "drizzle-orm";
 import { users } from "../accounts/tables.js";
 import { publicNameOf } from "../accounts/users.js";
+import { bidIsPending } from "../bids/conditions.js";
 import { bids } from "../bids/tables.js";
 import { gigs } from "../gigs/tables.js";
 import { announce } from "../notifications/notify.js";
@@ -34,7 +35,7 @@ const leftBids = ({ db, user, clock }) =>
     .where(
       and(
         eq(bids.talentId, user.talentId),
-        eq(bids.status, "pending"),
+        bidIsPending,
         gt(gigs.startAt, clock.now()),
         ne(bids.placedByUserId, user.id),
         sql`${bids.placedByUserId} not in (select ${rosterLinks.repUserId} from ${rosterLinks} where ${isActiveLinkOf(user.talentId)})`,

@@ -5,6 +5,7 @@ import * as z from "zod";
 import { bookingGroups } from "../bookings/lists.js";
 import { bookings } from "../bookings/tables.js";
 import { payoutAccountIdOf } from "../payments/accounts.js";
+import { transferIsOwed } from "../payments/conditions.js";
 import { payouts, transfers } from "../payments/tables.js";
 import { isOneOf } from "../platform/columns.js";
 import { found } from "../platform/errors.js";
@@ -25,7 +26,7 @@ const earned = sql`(select coalesce(json_agg(total order by total.amount desc), 
   group by 1) as total)`;
 
 const hasTransfer = (condition) =>
-  sql`exists (select from ${transfers} where ${transfers.holderId} = ${talents.id} and ${transfers.status} <> 'paid' and ${condition})`;
+  sql`exists (select from ${transfers} where ${transfers.holderId} = ${talents.id} and ${transferIsOwed} and ${condition})`;
 
 const payoutIsStuck = (ctx) =>
   hasTransfer(
@@ -84,7 +85,7 @@ const SEARCHED = [
   rosterLinks.code,
 ];
 
-const searchRoster = (ctx, { q, lastKey, lastId, rows }) =>
+const rosterRows = statement((ctx, { q, lastKey, lastId, rows }) =>
   selectLinks(ctx)
     .where(
       and(
@@ -96,18 +97,15 @@ const searchRoster = (ctx, { q, lastKey, lastId, rows }) =>
       ),
     )
     .orderBy(sortKey, rosterLinks.id)
-    .limit(rows);
-
-// A search has a condition for each word, so only the plain list can be prepared.
-const wholeRoster = statement(searchRoster);
+    .limit(rows),
+);
 
 const positionSchema = z.tuple([z.string().regex(/^[^\0]+$/), id]);
 
 export async function listRoster(ctx, { q, cursor, limit }) {
   const [lastKey, lastId] = readCursor(cursor, positionSchema) ?? [];
-  const page = { lastKey, lastId, rows: limit + 1 };
   return pageOf(
-    await (q ? searchRoster(ctx, { q, ...page }) : wholeRoster(ctx, page)),
+    await rosterRows(ctx, { q: q || undefined, lastKey, lastId, rows: limit + 1 }),
     limit,
     (row) => [row.sortKey, row.id],
     (row) => presentLink(ctx, row),

@@ -1,3 +1,5 @@
+import { represent } from "../../src/demo/representation.js";
+
 export const PUBLISHED = { profile: { published: true } };
 
 /** An organizer and a published act. */
@@ -9,10 +11,8 @@ export const partiesIn = async (market) => ({
 /** An organizer, and a published act with both an owner and a representative. */
 export async function representedIn(market, commissionPct = 20) {
   const { organizer, act: owner } = await partiesIn(market);
-  const agent = await market.representative();
-  const { inviteCode } = await agent.post("/roster/invites", { commissionPct });
-  await owner.post(`/roster/invites/${inviteCode}/accept`);
-  return { organizer, owner, agent: { ...agent, talentId: owner.talentId } };
+  const agent = await represent(await market.representative(), owner, commissionPct);
+  return { organizer, owner, agent };
 }
 
 export const answer = (person, offer, action, body) =>

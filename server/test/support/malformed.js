@@ -14,7 +14,7 @@ const BAD_VALUES = {
   ],
 };
 
-export const EVERY_BAD_VALUE = [...WRONG_TYPES, ...Object.values(BAD_VALUES).flat()];
+const EVERY_BAD_VALUE = [...WRONG_TYPES, ...Object.values(BAD_VALUES).flat()];
 
 const firstChoice = (schema) => schema.anyOf?.[0] ?? schema.oneOf?.[0] ?? schema;
 const typeOf = ({ type }) => [type].flat()[0];
