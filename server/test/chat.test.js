@@ -7,6 +7,7 @@ import { NOTIFY_AFTER_MS } from "../src/chat/reminders.js";
 import { makeThreadReadOnly } from "../src/chat/threads.js";
 import { cityNamed } from "../src/demo/people.js";
 import { uploadPhoto } from "../src/demo/photos.js";
+import { represent } from "../src/demo/representation.js";
 import { assertHas, assertRefused } from "./support/assertions.js";
 import { plainImage } from "./support/photos.js";
 import { useMarketplace } from "./support/useMarketplace.js";
@@ -234,8 +235,7 @@ test("a photo can be sent only by its uploader, and read only in its thread", as
 test("a removed representative loses the thread at once, on an open socket too", async () => {
   const { organizer, act, threadId } = await openChat();
   const agent = await online(await market.representative(), threadId);
-  const { inviteCode } = await agent.post("/roster/invites", { commissionPct: 10 });
-  await act.post(`/roster/invites/${inviteCode}/accept`);
+  await represent(agent, act, 10);
   const imageUrl = await somePhoto(organizer);
   await organizer.say("Before", { imageUrl });
   assertHas(await agent.say("On it"), { senderName: "Northside Agency" });

@@ -18,14 +18,14 @@ export const registrationSchema = z.object({
 
 export const signInSchema = z.object({ email: emailAddress, password: z.string().min(1).max(200) });
 
-export const talentOnboardingSchema = newActSchema.extend({ role: z.literal("talent") });
+const talentOnboardingSchema = newActSchema.extend({ role: z.literal("talent") });
 
-export const representativeOnboardingSchema = z.object({
+const representativeOnboardingSchema = z.object({
   role: z.literal("representative"),
   agencyName: text(80),
 });
 
-export const organizerOnboardingSchema = z.object({
+const organizerOnboardingSchema = z.object({
   role: z.literal("organizer"),
   organizationName: text(80),
   cityId,

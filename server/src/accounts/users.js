@@ -1,21 +1,21 @@
 import { and, eq, getTableColumns, isNull, sql } from "drizzle-orm";
 import { findCity } from "../cities/gazetteer.js";
-import { prepared } from "../platform/context.js";
+import { firstRow } from "../platform/statements.js";
 import { talents } from "../talent/tables.js";
 import { users } from "./tables.js";
 
 const { passwordHash: _hash, departingActIds: _acts, ...userColumns } = getTableColumns(users);
 
-const activeUserById = prepared("active_user_by_id", (db) =>
+const activeUserById = firstRow(({ db }, { id }) =>
   db
     .select({ ...userColumns, talentId: talents.id, stageName: talents.stageName })
     .from(users)
     .leftJoin(talents, eq(talents.ownerUserId, users.id))
-    .where(and(eq(users.id, sql.placeholder("id")), isNull(users.deletionRequestedAt))),
+    .where(and(eq(users.id, id), isNull(users.deletionRequestedAt))),
 );
 
 /** The user as `ctx.user` holds it, unless the account is deleted. */
-export const findActiveUser = async (ctx, id) => (await activeUserById(ctx, { id }))[0];
+export const findActiveUser = (ctx, id) => activeUserById(ctx, { id });
 
 export async function findUserByEmail(ctx, email) {
   const [user] = await ctx.db

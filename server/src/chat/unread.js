@@ -1,6 +1,6 @@
 import { and, count, eq, gt, sql } from "drizzle-orm";
 import { firstRow } from "../platform/statements.js";
-import { isPartyTo } from "../talent/authority.js";
+import { inScope } from "../talent/scope.js";
 import { threadReads, threads } from "./tables.js";
 
 /** Joins threads to how far this user has read them. */
@@ -9,18 +9,12 @@ export const ownReadMark = (user) =>
 
 export const ownReadSeq = sql`coalesce(${threadReads.readSeq}, 0)`.mapWith(Number);
 
-const unreadThreads = firstRow(({ db, user }, { talentId }) =>
-  db
+const unreadThreads = firstRow((ctx, { talentId }) =>
+  ctx.db
     .select({ unread: count() })
     .from(threads)
-    .leftJoin(threadReads, ownReadMark(user))
-    .where(
-      and(
-        isPartyTo(user, threads),
-        talentId && eq(threads.talentId, talentId),
-        gt(threads.lastSeq, ownReadSeq),
-      ),
-    ),
+    .leftJoin(threadReads, ownReadMark(ctx.user))
+    .where(and(inScope(ctx, threads, talentId), gt(threads.lastSeq, ownReadSeq))),
 );
 
 /** How many of the user's threads hold messages that they have not read, for one act or all. */

@@ -37,15 +37,3 @@ export function afterCommit(ctx, effect) {
   if (ctx.committed) ctx.committed.push(effect);
   else effect();
 }
-
-const statementsBySession = new WeakMap();
-
-/** A named statement, built once for each connection. Call the result with `ctx` and the placeholders' values. */
-export function prepared(name, build) {
-  return ({ db }, values) => {
-    if (!statementsBySession.has(db.session)) statementsBySession.set(db.session, new Map());
-    const statements = statementsBySession.get(db.session);
-    if (!statements.has(name)) statements.set(name, build(db).prepare(name));
-    return statements.get(name).execute(values);
-  };
-}
