@@ -86,3 +86,17 @@ test("deleting an account waits for its confirmed booking to end", async ({ mark
   await expect(page).toHaveURL("/welcome");
   expect((await act.attempt.get("/me")).status).toBe(401);
 });
+
+test("Settings leads straight to the payout account", async ({ market, openAs }) => {
+  const page = await openAs(await market.talent(), "/settings");
+  await tap(page, /^Payout account/);
+  await expect(text(page, "Account ending in 6789")).toBeVisible();
+});
+
+test("the open drawer is accessible on a wide screen", async ({ market, openAs }) => {
+  const viewport = { width: 1280, height: 800 };
+  const page = await openAs(await market.representative(), "/home", { viewport });
+  await tap(page, "Open menu");
+  await expect(page.getByRole("dialog", { name: "Menu" })).toBeVisible();
+  await expectAccessible(page);
+});

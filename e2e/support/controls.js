@@ -40,7 +40,7 @@ export async function fromMenu(page, name) {
 
 export async function fromDrawer(page, name) {
   await tap(page, "Open menu");
-  await tap(page.getByRole("navigation", { name: "Menu" }), name);
+  await tap(page.getByRole("dialog", { name: "Menu" }), name);
 }
 
 export async function expectAccessible(page) {

@@ -7,9 +7,10 @@ import { useRemembered } from "./useRemembered";
  * city, the device's position (`isDevice`), or null for the act's home.
  */
 export function useSearcher() {
-  const { act: chosen, acts, query } = useActingFor();
-  const act = chosen ?? (acts.length === 1 ? acts[0] : null);
-  const [origin, setOrigin] = useRemembered(`searchOrigin ${act?.id}`, null);
+  const { talentId: chosenId, acts, query } = useActingFor();
+  const actId = chosenId ?? (acts.length === 1 ? acts[0].id : undefined);
+  const act = acts.find(({ id }) => id === actId) ?? null;
+  const [origin, setOrigin] = useRemembered(`searchOrigin ${actId}`, null);
 
   /** The score, distance and reasons for one of the user's acts, worked out on this device. */
   function matchOf(gig, talentId) {
@@ -20,7 +21,7 @@ export function useSearcher() {
   }
 
   const params = {
-    talentId: act?.id,
+    talentId: actId,
     ...(origin?.isDevice ? { lat: origin.lat, lng: origin.lng } : { cityId: origin?.id }),
   };
   return { act, acts, query, origin, setOrigin, params, matchOf };

@@ -58,6 +58,7 @@ export default function CalendarPane({ firstActId = null, ...frame }) {
   const [isSubscribing, setSubscribing] = useState(false);
   const calendar = useCalendar(talentId);
   const { query, view, day, clashCount, onlyClashes } = calendar;
+  const isUnknown = !query.data && (query.isError || query.isPaused);
   const name = acts.find(({ id }) => id === talentId)?.stageName ?? t("common:allTalent");
 
   const header = (
@@ -69,6 +70,9 @@ export default function CalendarPane({ firstActId = null, ...frame }) {
         options={["month", "agenda"].map((value) => ({ value, label: t(`views.${value}`) }))}
       />
       {ownActId ? null : <ActChips value={talentId} onChange={setTalentId} />}
+      {view === "month" && isUnknown ? (
+        <Banner tone="waiting" icon={TriangleAlert} message={t("notLoaded")} />
+      ) : null}
       {view === "month" ? <MonthView calendar={calendar} /> : null}
       {clashCount > 0 ? (
         <Banner
@@ -123,7 +127,7 @@ export default function CalendarPane({ firstActId = null, ...frame }) {
         }
         empty={
           <EmptyNotice
-            compact
+            compact={view === "month"}
             icon={CalendarDays}
             title={t(`empty.${day ? "day" : view}`, { day: day && format.date(day) })}
             message={t("empty.message")}

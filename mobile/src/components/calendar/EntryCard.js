@@ -3,6 +3,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useFormat } from "../../hooks/useFormat";
+import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
 import { Column, ListCard, StatusPill, Tag } from "../ui";
 import EntryMark from "./EntryMark";
@@ -17,6 +18,7 @@ const PATHS = {
 export default function EntryCard({ entry, color }) {
   const { t } = useTranslation("calendar");
   const format = useFormat();
+  const namesAct = useUser().role !== "talent";
   const { kind, source, stageName, firstDay, lastDay } = entry;
   const isBlock = kind === "blocked";
   const days = [...new Set([firstDay, lastDay])].map(format.date).join(" – ");
@@ -27,7 +29,7 @@ export default function EntryCard({ entry, color }) {
       testID="calendar-entry"
       left={<EntryMark kind={kind} color={color} size={14} />}
       title={entry.title ?? t("notAvailable")}
-      subtitle={stageName}
+      subtitle={namesAct && stageName}
       facts={[
         { icon: Clock, text: when },
         { icon: MapPin, text: entry.city },

@@ -28,12 +28,12 @@ export default function DatesSheet({ filters, onClose }) {
       onClose={onClose}
       footer={
         <>
-          <Button grow variant="outline" label={t("filters.dates")} onPress={() => apply(null)} />
+          <Button grow variant="outline" label={t("dates.any")} onPress={() => apply(null)} />
           <Button grow label={t("filters.show")} onPress={() => apply(range)} />
         </>
       }
     >
-      <ChipRow>
+      <ChipRow scroll>
         {DAYS_AHEAD.map((count) => (
           <Chip
             key={count}

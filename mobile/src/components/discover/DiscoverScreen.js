@@ -1,6 +1,7 @@
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
+import { useMatches } from "../../hooks/useMatches";
 import { useSearcher } from "../../hooks/useSearcher";
 import { openScreen } from "../../lib/navigation";
 import { EmptyNotice, ListSkeleton, QueryBoundary, Screen, ScreenBody } from "../ui";
@@ -19,6 +20,7 @@ export default function DiscoverScreen() {
   const { t } = useTranslation("discover");
   const format = useFormat();
   const searcher = useSearcher();
+  const matches = useMatches(searcher);
   return (
     <Screen
       title={t("common:places.discover")}
@@ -26,10 +28,10 @@ export default function DiscoverScreen() {
       scroll={false}
     >
       {searcher.acts.length > 0 ? (
-        <MatchList searcher={searcher} />
+        <MatchList searcher={searcher} matches={matches} />
       ) : (
         <ScreenBody refreshable>
-          <QueryBoundary query={searcher.query} skeleton={<ListSkeleton />}>
+          <QueryBoundary query={searcher.query} skeleton={<ListSkeleton avatar />}>
             {() => (
               <EmptyNotice
                 icon={Users}

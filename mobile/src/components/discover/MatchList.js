@@ -3,30 +3,27 @@ import Compass from "lucide-react-native/icons/compass";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useGigFilters } from "../../hooks/useGigFilters";
-import { usePaged } from "../../hooks/usePaged";
 import { openScreen } from "../../lib/navigation";
-import { discoverApi } from "../../services/discoverApi";
-import { Column, EmptyNotice, IconButton, PagedList, Row, SearchBox, TextButton } from "../ui";
+import {
+  Column,
+  EmptyNotice,
+  IconButton,
+  ListSkeleton,
+  PagedList,
+  Row,
+  SearchBox,
+  TextButton,
+} from "../ui";
 import ChooseActSheet from "./ChooseActSheet";
 import FilterChips from "./FilterChips";
 import MatchCard from "./MatchCard";
 import PreferencesSheet from "./PreferencesSheet";
 import WideningBanner from "./WideningBanner";
 
-export default function MatchList({ searcher }) {
+export default function MatchList({ searcher, matches: { gigs, filters, params } }) {
   const { t } = useTranslation("discover");
-  const filters = useGigFilters();
   // `{ act }` while preferences are open; for a whole roster the act is still to be chosen.
   const [editing, setEditing] = useState(null);
-  const params = { ...searcher.params, ...filters.params };
-  const gigs = usePaged(
-    ["discover", params],
-    (cursor) => discoverApi.search({ ...params, cursor }),
-    {
-      meta: { saved: !params.q },
-    },
-  );
   const editPreferences = () => setEditing({ act: searcher.act });
   const stopEditing = () => setEditing(null);
 
@@ -62,6 +59,7 @@ export default function MatchList({ searcher }) {
       <PagedList
         query={gigs}
         header={header}
+        skeleton={<ListSkeleton avatar />}
         renderItem={(gig) => <MatchCard gig={gig} searcher={searcher} />}
         empty={
           <EmptyNotice

@@ -3,19 +3,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { sizes } from "../../constants/tokens";
 import { useFormat } from "../../hooks/useFormat";
-import { usePaged } from "../../hooks/usePaged";
 import { openScreen } from "../../lib/navigation";
-import { rosterApi } from "../../services/rosterApi";
 import { pathOfSubject } from "../../utils/pathOfSubject";
 import { AppText, Card, Divider, TextButton, Touchable } from "../ui";
 
 /** What representatives did for an act. Absent until there is something to show. */
-export default function ActivityCard({ talentId, label }) {
+export default function ActivityCard({ activity, label }) {
   const { t } = useTranslation("roster");
   const format = useFormat();
-  const activity = usePaged(["roster", "activity", talentId], (cursor) =>
-    rosterApi.activity(talentId, { cursor, limit: cursor ? 20 : 5 }),
-  );
   if (activity.items.length === 0) return null;
 
   return (

@@ -23,6 +23,7 @@ export default function ActsPane(frame) {
     placeholderData: keepPreviousData,
     meta: { saved: !q },
   });
+  const hasNobody = !q && !roster.isPlaceholderData && roster.firstPage?.items.length === 0;
 
   function showNew(link) {
     setAdding(false);
@@ -49,7 +50,11 @@ export default function ActsPane(frame) {
       <PagedList
         query={roster}
         skeleton={<ListSkeleton avatar />}
-        header={<SearchBox label={t("search")} value={search} onChangeText={setSearch} />}
+        header={
+          hasNobody ? null : (
+            <SearchBox label={t("search")} value={search} onChangeText={setSearch} />
+          )
+        }
         getItemType={({ status }) => status}
         renderItem={(link) =>
           link.talent ? (

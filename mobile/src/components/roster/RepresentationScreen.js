@@ -1,6 +1,8 @@
 import Handshake from "lucide-react-native/icons/handshake";
 import { useTranslation } from "react-i18next";
+import { useActActivity } from "../../hooks/useActActivity";
 import { useEndLink } from "../../hooks/useEndLink";
+import { usePayoutAccounts } from "../../hooks/usePaymentMethods";
 import { useRecord } from "../../hooks/useRecord";
 import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
@@ -34,6 +36,9 @@ export default function RepresentationScreen() {
   const { t } = useTranslation("roster");
   const { talentId, currency } = useUser();
   const query = useRecord(["me", "representation"], rosterApi.representation);
+  const activity = useActActivity(talentId);
+  // Asked for now, so that its card does not wait for a second round trip.
+  usePayoutAccounts(talentId);
 
   return (
     <Screen refreshable title={t("common:places.representation")}>
@@ -47,7 +52,7 @@ export default function RepresentationScreen() {
             {link?.proposedCommissionPct ? <ProposedRateCard link={link} /> : null}
             {link ? <AgencyCard {...link} currency={currency} /> : <JoinCard />}
             {link ? <PayoutAccountCard talentId={talentId} label={t("payoutAccount")} /> : null}
-            <ActivityCard talentId={talentId} label={t("activity.forYou")} />
+            <ActivityCard activity={activity} label={t("activity.forYou")} />
             {link ? <PowersCard /> : null}
             {link ? <LeaveButton link={link} /> : null}
           </>

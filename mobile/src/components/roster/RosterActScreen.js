@@ -5,12 +5,15 @@ import UserX from "lucide-react-native/icons/user-x";
 import Wallet from "lucide-react-native/icons/wallet";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useActActivity } from "../../hooks/useActActivity";
 import { useActingFor } from "../../hooks/useActingFor";
 import { useEndLink } from "../../hooks/useEndLink";
 import { useFormat } from "../../hooks/useFormat";
+import { usePayoutAccounts } from "../../hooks/usePaymentMethods";
 import { useRecord } from "../../hooks/useRecord";
 import { goBack, openScreen } from "../../lib/navigation";
 import { rosterApi } from "../../services/rosterApi";
+import { findListedRow } from "../../utils/findListedRow";
 import PayoutAccountCard from "../payments/PayoutAccountCard";
 import { Banner, Button, Card, EmptyNotice, LinkRow, QueryBoundary, Screen } from "../ui";
 import { hasContent } from "../ui/QueryBoundary";
@@ -65,7 +68,12 @@ export default function RosterActScreen() {
   const { t } = useTranslation("roster");
   const { talentId } = useLocalSearchParams();
   const { choose } = useActingFor();
-  const query = useRecord(["roster", "link", talentId], () => rosterApi.get(talentId));
+  const query = useRecord(["roster", "link", talentId], () => rosterApi.get(talentId), {
+    placeholderData: () => findListedRow(["roster", "list"], talentId, "talentId"),
+  });
+  const activity = useActActivity(talentId);
+  // Asked for now, so that its card does not wait for a second round trip.
+  usePayoutAccounts(talentId);
   const name = hasContent(query) ? query.data.talent.stageName : null;
   const ending = useEndLink({ talentId, name, onEnded: goBack });
 
@@ -110,7 +118,7 @@ export default function RosterActScreen() {
             <CommissionCard link={link} />
             <PayoutAccountCard talentId={talentId} label={t("payoutAccount")} />
             {link.talent.ownerUserId ? null : <ClaimCodeCard link={link} />}
-            <ActivityCard talentId={talentId} label={t("activity.byYou")} />
+            <ActivityCard activity={activity} label={t("activity.byYou")} />
           </>
         )}
       </QueryBoundary>

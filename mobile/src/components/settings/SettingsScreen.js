@@ -17,7 +17,8 @@ export default function SettingsScreen() {
   const { t } = useTranslation("settings");
   const { role } = useUser();
   const [isDeleting, setDeleting] = useState(false);
-  const [method, methodIcon] = role === "organizer" ? ["cards", CreditCard] : ["payout", Wallet];
+  const [method, methodIcon, tab] =
+    role === "organizer" ? ["cards", CreditCard, "cards"] : ["payout", Wallet, "accounts"];
   return (
     <Screen title={t("common:places.settings")}>
       <AccountCard />
@@ -27,7 +28,7 @@ export default function SettingsScreen() {
           tone="violet"
           title={t(`${method}.title`)}
           subtitle={t(`${method}.detail`)}
-          onPress={() => openScreen("/payments")}
+          onPress={() => openScreen(`/payments?tab=${tab}`)}
         />
       </Card>
       <LanguageCard />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { colors, radii } from "../../constants/tokens";
 import DrawerMenu from "./DrawerMenu";
+import DrawerScene from "./DrawerScene";
 
 export default function DrawerLayout() {
   const { t } = useTranslation();
@@ -10,6 +11,7 @@ export default function DrawerLayout() {
   return (
     <Drawer
       drawerContent={({ navigation }) => <DrawerMenu onClose={navigation.closeDrawer} />}
+      screenLayout={({ children }) => <DrawerScene>{children}</DrawerScene>}
       screenOptions={{
         headerShown: false,
         drawerType: "front",

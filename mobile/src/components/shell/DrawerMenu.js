@@ -25,11 +25,12 @@ export default function DrawerMenu({ onClose }) {
 
   return (
     <View
-      role="navigation"
+      role="dialog"
+      aria-modal={isOpen}
       aria-label={t("menu")}
       style={[styles.menu, { paddingTop: top, paddingBottom: bottom }, !isOpen && offstage]}
     >
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView role="navigation" aria-label={t("menu")} keyboardShouldPersistTaps="handled">
         <View style={styles.account}>
           <AppText variant="title" numberOfLines={2}>
             {accountName(user)}

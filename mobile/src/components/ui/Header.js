@@ -18,6 +18,7 @@ export default function Header({ isTab, title, subtitle, right, menu = [], onBac
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const menuItems = menu.filter(Boolean);
+  const hasTrailing = isTab || right || menuItems.length > 0;
   const openDrawer = () => navigation.dispatch(DrawerActions.openDrawer());
   const leading = isTab
     ? { icon: Menu, label: t("openMenu"), onPress: openDrawer }
@@ -27,7 +28,7 @@ export default function Header({ isTab, title, subtitle, right, menu = [], onBac
     <View style={[styles.header, { paddingTop: top }]}>
       <Row gap={2} style={styles.bar}>
         {leading ? <IconButton size={sizes.navIcon} color={colors.title} {...leading} /> : null}
-        <View style={[styles.titles, !leading && styles.alone]}>
+        <View style={[styles.titles, !leading && styles.alone, !hasTrailing && styles.last]}>
           <AppText variant="title" role="heading" aria-level={1} numberOfLines={1}>
             {title ?? t("appName")}
           </AppText>
@@ -56,4 +57,5 @@ const styles = StyleSheet.create({
   bar: { minHeight: 66, paddingHorizontal: 6, paddingVertical: space.xs },
   titles: { flex: 1 },
   alone: { paddingLeft: 10 },
+  last: { paddingRight: 10 },
 });

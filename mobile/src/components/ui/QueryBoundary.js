@@ -8,15 +8,17 @@ import SlowNotice from "./SlowNotice";
 export const hasContent = ({ data, error }) =>
   data !== undefined && error?.status !== 403 && error?.status !== 404;
 
+/** A screen's queries tend to fail together, so one retry serves them all. */
+async function startOver() {
+  await queryClient.cancelQueries({ fetchStatus: "fetching" });
+  await queryClient.refetchQueries({ type: "active" });
+}
+
 export default function QueryBoundary({ query, skeleton = <DetailSkeleton />, children }) {
   if (hasContent(query)) return children(query.data);
   if (query.isError || query.isPaused) {
-    return <ErrorNotice error={query.error} onRetry={query.refetch} />;
+    return <ErrorNotice error={query.error} onRetry={startOver} />;
   }
-  const startOver = async () => {
-    await queryClient.cancelQueries({ fetchStatus: "fetching" });
-    await queryClient.refetchQueries({ type: "active" });
-  };
   return (
     <Column>
       <SlowNotice onRetry={startOver} />

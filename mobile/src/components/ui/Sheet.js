@@ -59,7 +59,7 @@ export default function Sheet({
               heading={
                 <Row align="flex-start" style={styles.heading}>
                   <Column gap={space.xs} grow>
-                    <AppText variant="title" role="heading" aria-level={2}>
+                    <AppText variant="title" role="heading" aria-level={2} numberOfLines={2}>
                       {title}
                     </AppText>
                     {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}

@@ -18,6 +18,7 @@ export default {
   clashes_other: "{{count}} entries clash",
   showClashes: "Show these",
   showAll: "Show all",
+  notLoaded: "This month has not loaded. Unmarked days may not be free.",
   truncated: "There is more than fits here. Choose one act or one month.",
   blockDays: "Block days",
   empty: {

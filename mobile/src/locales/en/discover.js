@@ -20,7 +20,12 @@ export default {
     freeOnly: "Free dates only",
     show: "Show gigs",
   },
-  dates: { title: "Dates", hint: "Tap a first day, then a last.", next: "Next {{count}} days" },
+  dates: {
+    title: "Dates",
+    any: "Any date",
+    hint: "Tap a first day, then a last.",
+    next: "Next {{count}} days",
+  },
   budget: {
     from: "{{fee}}+",
     title: "Minimum budget",

@@ -18,6 +18,7 @@ export default {
   clashes_other: "{{count}} citas en conflicto",
   showClashes: "Ver estas",
   showAll: "Ver todo",
+  notLoaded: "Este mes no se ha cargado. Los días sin marca pueden estar ocupados.",
   truncated: "Hay más de lo que cabe aquí. Elige un artista o un mes.",
   blockDays: "Bloquear",
   empty: {

@@ -22,6 +22,7 @@ export default {
   },
   dates: {
     title: "Fechas",
+    any: "Todas",
     hint: "Toca el primer día y luego el último.",
     next: "Próximos {{count}} días",
   },
