@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { HOUR } from "@talent-booking/domain/time";
 import { endAllSessions } from "../server/src/accounts/sessions.js";
 import { makeThreadReadOnly } from "../server/src/chat/threads.js";
+import { represent } from "../server/src/demo/representation.js";
 import { plainImage } from "../server/test/support/photos.js";
 import {
   button,
@@ -218,8 +219,7 @@ test("a representative who was removed while offline loses the chat, and is told
 }) => {
   const { act, path, organizerSays, stored } = await openChat(market);
   const agent = await market.representative();
-  const { inviteCode } = await agent.post("/roster/invites", { commissionPct: 10 });
-  await act.post(`/roster/invites/${inviteCode}/accept`);
+  await represent(agent, act, 10);
   await organizerSays("For the act's side");
   const page = await openAs(agent, path);
   await expect(bubble(page, "For the act's side")).toBeVisible();

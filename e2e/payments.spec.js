@@ -1,3 +1,4 @@
+import { represent } from "../server/src/demo/representation.js";
 import { TEST_NUMBERS } from "../server/test/support/marketplace.js";
 import { newBooking, part, sheet } from "./support/bookings.js";
 import {
@@ -149,8 +150,7 @@ test("an owner approves the payout account that their representative proposed", 
   openAs,
 }) => {
   const [owner, agency] = [await market.talent({ account: null }), await market.representative()];
-  const { inviteCode } = await agency.post("/roster/invites", { commissionPct: 10 });
-  await owner.post(`/roster/invites/${inviteCode}/accept`);
+  await represent(agency, owner, 10);
   const agentPage = await openAs(agency, `/payments?tab=accounts&fix=${owner.talentId}`);
   await saveAccount(agentPage);
   await expect(text(agentPage, "Proposed: account ending in 6789")).toBeVisible();

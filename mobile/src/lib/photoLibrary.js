@@ -1,6 +1,6 @@
 import { MAX_PHOTO_BYTES, MAX_PHOTO_MEGABYTES, PHOTO_SIDE } from "@talent-booking/domain/photos";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
+import { launchImageLibraryAsync } from "expo-image-picker";
 import { i18n } from "./i18n";
 
 const refusal = (key) => new Error(i18n.t(`profile:photos.${key}`, { max: MAX_PHOTO_MEGABYTES }));
@@ -9,10 +9,8 @@ function refuseUnreadable() {
   throw refusal("unreadable");
 }
 
-/** Asks for access, here and nowhere earlier, and resolves to the photos chosen. */
+/** The system's picker grants access to the chosen photos alone, so no permission is needed. */
 export async function choosePhotos(limit) {
-  const { granted } = await requestMediaLibraryPermissionsAsync();
-  if (!granted) throw refusal("noAccess");
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: ["images"],
     allowsMultipleSelection: limit > 1,

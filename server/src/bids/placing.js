@@ -18,6 +18,7 @@ import {
 } from "../talent/authority.js";
 import { talents } from "../talent/tables.js";
 import { bidNotice, commitment } from "./commitment.js";
+import { bidIsPending } from "./conditions.js";
 import { gigOfBid, presentBid } from "./queries.js";
 import { bids } from "./tables.js";
 
@@ -44,7 +45,7 @@ const readFacts = firstRow((ctx, { gigId, talentId }) =>
     gigVersion: versionOf(gigs),
     linkVersion: versionOf(rosterLinks),
     holdsSlot: sql`exists ${slotHeldBy(ctx, gigs.id, talents.id)}`,
-    isBidding: sql`exists (select from ${bids} where ${bids.gigId} = ${gigs.id} and ${bids.talentId} = ${talents.id} and ${bids.status} = 'pending')`,
+    isBidding: sql`exists (select from ${bids} where ${bids.gigId} = ${gigs.id} and ${bids.talentId} = ${talents.id} and ${bidIsPending})`,
     overlaps: overlapsBooking(talents.id, gigs.startAt, gigs.endAt),
     mayAct: sql`${mayActFor(ctx.user, talents.id)}`,
   })
