@@ -129,7 +129,7 @@ test("the form fills from one of the organizer's gigs, and from an earlier booki
   expect(tied.details).toBe("Waltzes only");
 
   const booking = await act.post(`/offers/${tied.id}/accept`, { amount: tied.amount });
-  await page.goto(`/offer/new?bookingId=${booking.id}`);
+  await page.goto(`/offer/new?talentId=${booking.talentId}&bookingId=${booking.id}`);
   await expect(field(page, "Start time")).toHaveValue("19:00");
   await tap(page, "Send offer");
   await expect(text(page, "This is required.")).toBeVisible();

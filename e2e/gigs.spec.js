@@ -141,3 +141,17 @@ test("a gig is closed, cancelled and duplicated", async ({ market, openAs }) => 
     firstDay: "2037-05-08",
   });
 });
+
+test("a gig opens with what its row knew, and asks for its bids without waiting", async ({
+  market,
+  openAs,
+}) => {
+  const organizer = await market.organizer();
+  const gig = await market.postGig(organizer);
+  const page = await openAs(organizer, "/gigs");
+  await page.route(`**/api/gigs/${gig.id}`, () => {});
+  const bidsRequest = page.waitForRequest(`**/api/gigs/${gig.id}/bids?*`);
+  await text(page, gig.title).click();
+  await bidsRequest;
+  await expect(page.getByRole("heading", { name: gig.title })).toBeVisible();
+});

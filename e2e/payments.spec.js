@@ -104,13 +104,18 @@ test("a failed payout prompts the fix, and is then paid", async ({ market, openA
   const page = await openAs(act, path);
   await expect(text(page, "The payout of $1,000 failed")).toBeVisible();
   await expect(part(page, "payout")).toContainText("Failed");
+  const accountsPage = await openAs(act, "/payments?tab=accounts");
+  await expect(text(accountsPage, "A payout to this account failed")).toBeVisible();
   await tap(page, "Fix");
   await saveAccount(page);
   await expect(part(page, "payout")).toContainText(/Paid.*You take home\$1,000/);
+  await expect(text(accountsPage, "Payouts go here")).toBeVisible();
 
   await expect(text(organizerPage, "Velvet Hour has been paid.")).toBeVisible();
   await tap(organizerPage, "Book again");
-  await expect(organizerPage).toHaveURL(`/offer/new?bookingId=${booking.id}`);
+  await expect(organizerPage).toHaveURL(
+    `/offer/new?talentId=${act.talentId}&bookingId=${booking.id}`,
+  );
 });
 
 test("a representative adds the missing accounts from Home, and sees gross, commission and net", async ({

@@ -328,6 +328,23 @@ describe("payout accounts", () => {
     assert.ok(prompts.includes("payments.account_needed") && prompts.includes("payments.failed"));
   });
 
+  test("the list of accounts holds only one's own, and marks a failed one until it is replaced", async () => {
+    const agent = await market.representative();
+    const failing = await market.managedAct(agent, { account: TEST_NUMBERS.failingAccount });
+    const stranger = await market.talent();
+    const marks = async (person) =>
+      Object.fromEntries(
+        (await person.get("/me/payout-accounts")).items.map((row) => [row.holderId, row.hasFailed]),
+      );
+    await perform(await book({ act: failing }));
+    assert.deepEqual(await marks(agent), { [agent.id]: false, [failing.talentId]: true });
+    assert.deepEqual(await marks(stranger), { [stranger.talentId]: false });
+
+    const accountNumber = TEST_NUMBERS.account;
+    await agent.put(`/talent/${failing.talentId}/payout-account`, { accountNumber });
+    assert.deepEqual(await marks(agent), { [agent.id]: false, [failing.talentId]: false });
+  });
+
   test("an account set by the representative of an owned act waits for its owner", async () => {
     const owner = await market.talent({ account: null });
     await represent(agency, owner, 10);

@@ -14,13 +14,13 @@ import { useRecord } from "./useRecord";
 import { useUser } from "./useUser";
 
 async function loadSources({ talentId, gigId, bookingId, offerId }) {
-  const [current, gig, booking, offer] = await Promise.all([
+  const [act, current, gig, booking, offer] = await Promise.all([
+    profileApi.get(talentId),
     gigApi.mine({ group: "current", limit: 100 }),
     gigId && gigApi.get(gigId),
     bookingId && bookingApi.get(bookingId),
     offerId && offerApi.get(offerId),
   ]);
-  const act = await profileApi.get(talentId ?? (booking ?? offer).talentId);
   const others = current.items.filter(({ id }) => id !== gigId);
   const gigs = [...(gig ? [gig] : []), ...others].filter(hasRoom);
   const filled = {

@@ -5,9 +5,7 @@ export const paymentApi = {
   payouts: (filters) => api.get("/payouts", filters),
   cards: () => api.get("/me/cards"),
   removeCard: (id) => api.delete(`/me/cards/${id}`),
-  /** With no `talentId`, the agency's. */
-  payoutAccounts: (talentId) =>
-    api.get(talentId ? `/talent/${talentId}/payout-account` : "/me/payout-account"),
+  payoutAccounts: () => api.get("/me/payout-accounts"),
   answerProposedAccount: (talentId, answer) =>
     api.post(`/talent/${talentId}/payout-account/answer`, answer),
 };

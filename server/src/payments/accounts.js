@@ -1,4 +1,4 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, exists, getTableColumns, sql } from "drizzle-orm";
 import { announce, notify } from "../notifications/notify.js";
 import { newId } from "../platform/columns.js";
 import { transact } from "../platform/context.js";
@@ -6,9 +6,9 @@ import { conflict, Refusal } from "../platform/errors.js";
 import { schedule } from "../platform/jobs.js";
 import { statement } from "../platform/statements.js";
 import { recordChange } from "../roster/activity.js";
-import { requireAct } from "../talent/authority.js";
+import { mayActFor, requireAct } from "../talent/authority.js";
 import { tokenize } from "./gateways.js";
-import { payoutAccounts } from "./tables.js";
+import { payoutAccounts, transfers } from "./tables.js";
 
 const accountsOf = (ctx, holderId) =>
   and(eq(payoutAccounts.holderId, holderId), eq(payoutAccounts.gateway, ctx.gateway.name));
@@ -18,6 +18,30 @@ const isApproved = (approved) => eq(payoutAccounts.approved, approved);
 /** A column: the id of the account that a holder's money goes to, or null. */
 export const payoutAccountIdOf = (ctx, holderId) =>
   sql`(select ${payoutAccounts.id} from ${payoutAccounts} where ${and(accountsOf(ctx, holderId), isApproved(true))})`;
+
+const failedTransfers = (db) =>
+  db
+    .select({ key: transfers.key })
+    .from(transfers)
+    .where(
+      and(
+        eq(transfers.holderId, payoutAccounts.holderId),
+        eq(transfers.accountId, payoutAccounts.id),
+        sql`${transfers.status} = 'failed'`,
+      ),
+    );
+
+/** The accounts of every act that the user may act for, and an agency's own. */
+export const listPayoutAccounts = statement(({ db, user, gateway }) => {
+  const heldBy = (holder) =>
+    db
+      .select({ ...getTableColumns(payoutAccounts), hasFailed: exists(failedTransfers(db)) })
+      .from(payoutAccounts)
+      .where(and(holder, eq(payoutAccounts.gateway, gateway.name)));
+  return heldBy(mayActFor(user, payoutAccounts.holderId)).unionAll(
+    heldBy(eq(payoutAccounts.holderId, user.id)),
+  );
+});
 
 const accountRows = statement(({ db }, { holderId, gateway }) =>
   db

@@ -9,6 +9,7 @@ import { requireAct } from "../talent/authority.js";
 import {
   answerProposedAccount,
   getPayoutAccounts,
+  listPayoutAccounts,
   saveActAccount,
   saveAgencyAccount,
 } from "./accounts.js";
@@ -17,6 +18,7 @@ import { listInvoices, listPayouts } from "./queries.js";
 import {
   cardShape,
   invoiceShape,
+  listedAccountShape,
   payoutAccountShape,
   payoutAccountsShape,
   payoutShape,
@@ -45,6 +47,15 @@ function cardRoutes(app) {
 }
 
 function payoutAccountRoutes(app) {
+  app.get("/me/payout-accounts", {
+    config: { roles: TALENT_SIDE },
+    schema: {
+      summary: "The payout accounts of my acts and my agency, on one page",
+      response: ok(pageShape(listedAccountShape)),
+    },
+    handler: async ({ ctx }) => ({ items: await listPayoutAccounts(ctx), nextCursor: null }),
+  });
+
   app.get("/me/payout-account", {
     config: { roles: TALENT_SIDE },
     schema: {

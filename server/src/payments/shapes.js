@@ -4,6 +4,11 @@ export const cardShape = z.object({ id: z.string(), last4: z.string(), createdAt
 
 export const payoutAccountShape = cardShape.extend({ approved: z.boolean() });
 
+export const listedAccountShape = payoutAccountShape.extend({
+  holderId: z.string().describe("The act, or the representative for their commission"),
+  hasFailed: z.boolean().describe("A transfer to it failed and is still owed"),
+});
+
 export const payoutAccountsShape = z.object({
   current: payoutAccountShape.nullable(),
   proposed: payoutAccountShape.nullable(),

@@ -124,6 +124,7 @@ export const ROUTE_ACCESS = {
   "GET /me/cards": [ORGANIZERS],
   "POST /me/cards": [ORGANIZERS, { number: TEST_NUMBERS.card }],
   "DELETE /me/cards/{id}": [["organizer"]],
+  "GET /me/payout-accounts": [ANY_TALENT_SIDE],
   "GET /me/payout-account": [ANY_TALENT_SIDE],
   "PUT /me/payout-account": [ANY_TALENT_SIDE, account],
   "GET /talent/{id}/payout-account": [TALENT_SIDE],

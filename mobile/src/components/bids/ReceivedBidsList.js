@@ -3,26 +3,18 @@ import Gavel from "lucide-react-native/icons/gavel";
 import Star from "lucide-react-native/icons/star";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { usePaged } from "../../hooks/usePaged";
-import { bidApi } from "../../services/bidApi";
+import { BID_SORTS, useReceivedBids } from "../../hooks/useReceivedBids";
 import { ChoiceChips, EmptyNotice, ListSkeleton, PagedList } from "../ui";
 import DeclineBidSheet from "./DeclineBidSheet";
 import ReceivedBidCard from "./ReceivedBidCard";
 
-const SORTS = ["match", "lowest", "newest"];
-
 /** A gig's pending bids in a chosen order, or only those `shortlisted`. The last chip shows the answered ones. */
 export default function ReceivedBidsList({ gig, shortlisted, header, onSuggest }) {
   const { t } = useTranslation("bids", { keyPrefix: "received" });
-  const [view, setView] = useState(SORTS[0]);
+  const [view, setView] = useState(BID_SORTS[0]);
   const [declining, setDeclining] = useState(null);
   const showsAnswered = view === "answered";
-  const params = showsAnswered
-    ? { answered: true }
-    : { status: "pending", sort: view, shortlisted };
-  const bids = usePaged(["bids", gig.id, params], (cursor) =>
-    bidApi.onGig(gig.id, { ...params, cursor }),
-  );
+  const bids = useReceivedBids(gig.id, { view, shortlisted });
 
   function emptyNotice() {
     const notice = (icon, key) => ({ icon, title: t(key), message: t(`${key}Hint`) });
@@ -51,7 +43,7 @@ export default function ReceivedBidsList({ gig, shortlisted, header, onSuggest }
             <ChoiceChips
               scroll
               label={t("order")}
-              options={(shortlisted ? SORTS : [...SORTS, "answered"]).map((value) => ({
+              options={(shortlisted ? BID_SORTS : [...BID_SORTS, "answered"]).map((value) => ({
                 value,
                 label: t(value),
               }))}

@@ -1,5 +1,5 @@
 import PayoutPrompt from "../payments/PayoutPrompt";
-import { DetailSkeleton } from "../ui";
+import { QueryBoundary } from "../ui";
 import BookingWarnings from "./BookingWarnings";
 import ContractLinkCard from "./ContractLinkCard";
 import EventCard from "./EventCard";
@@ -8,8 +8,8 @@ import MoneyCards from "./MoneyCards";
 import Timeline from "./Timeline";
 import TurnBanner from "./TurnBanner";
 
-/** `booking` is only its list row until the whole record has loaded. */
-export default function BookingDetails({ booking, onStart }) {
+/** `booking` is only its list row until `query` has loaded the whole record. */
+export default function BookingDetails({ booking, query, onStart }) {
   return (
     <>
       <TurnBanner booking={booking} />
@@ -23,7 +23,11 @@ export default function BookingDetails({ booking, onStart }) {
         </>
       ) : null}
       <EventCard booking={booking} />
-      {booking.contract ? <HelpCard booking={booking} onStart={onStart} /> : <DetailSkeleton />}
+      {booking.contract ? (
+        <HelpCard booking={booking} onStart={onStart} />
+      ) : (
+        <QueryBoundary query={{ ...query, data: undefined }} />
+      )}
     </>
   );
 }

@@ -24,10 +24,10 @@ const SHEETS = {
 };
 
 const SCREENS = {
-  send: (id) => `/booking/${id}/contract`,
-  sign: (id) => `/booking/${id}/contract`,
-  edit: (id) => `/booking/${id}/terms`,
-  bookAgain: (id) => `/offer/new?bookingId=${id}`,
+  send: ({ id }) => `/booking/${id}/contract`,
+  sign: ({ id }) => `/booking/${id}/contract`,
+  edit: ({ id }) => `/booking/${id}/terms`,
+  bookAgain: ({ id, talentId }) => `/offer/new?talentId=${talentId}&bookingId=${id}`,
 };
 
 /** `?do=pay` and the like open an action's sheet, if the server allows that action. */
@@ -44,7 +44,8 @@ export default function BookingScreen() {
   // Forget an action that is no longer allowed, or its sheet would spring open when it is again.
   if (task && !TaskSheet && query.isFetchedAfterMount && !query.isFetching) setTask(null);
 
-  const start = (action) => (SHEETS[action] ? setTask(action) : openScreen(SCREENS[action](id)));
+  const start = (action) =>
+    SHEETS[action] ? setTask(action) : openScreen(SCREENS[action](booking));
   const menu = useBookingMenu(booking, start);
   const party = role === "talent" ? booking?.organizer.name : booking?.talent.stageName;
 
@@ -57,7 +58,7 @@ export default function BookingScreen() {
       footer={booking && <BookingFooter booking={booking} onStart={start} />}
     >
       <QueryBoundary query={query}>
-        {() => <BookingDetails booking={booking} onStart={start} />}
+        {() => <BookingDetails booking={booking} query={query} onStart={start} />}
       </QueryBoundary>
       {TaskSheet ? <TaskSheet booking={booking} onClose={() => setTask(null)} /> : null}
     </Screen>

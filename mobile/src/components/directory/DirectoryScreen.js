@@ -6,6 +6,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDebounced } from "../../hooks/useDebounced";
 import { useDirectoryFilters } from "../../hooks/useDirectoryFilters";
+import { useFavourites } from "../../hooks/useFavourites";
 import { usePaged } from "../../hooks/usePaged";
 import { openScreen } from "../../lib/navigation";
 import { directoryApi } from "../../services/directoryApi";
@@ -27,6 +28,7 @@ export default function DirectoryScreen() {
   const q = useDebounced(name.trim()) || undefined;
   const { filters, change, clear } = useDirectoryFilters();
   const { place, ...search } = { ...filters, q };
+  useFavourites();
   const acts = usePaged(
     ["directory", search],
     (cursor) => directoryApi.search({ ...search, cursor }),

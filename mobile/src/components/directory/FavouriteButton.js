@@ -2,7 +2,7 @@ import Heart from "lucide-react-native/icons/heart";
 import { useTranslation } from "react-i18next";
 import { colors } from "../../constants/tokens";
 import { useCommand } from "../../hooks/useCommand";
-import { useRecord } from "../../hooks/useRecord";
+import { useFavourites } from "../../hooks/useFavourites";
 import { feelSelection } from "../../lib/haptics";
 import { directoryApi } from "../../services/directoryApi";
 import { IconButton } from "../ui";
@@ -10,7 +10,7 @@ import { IconButton } from "../ui";
 /** For organizers. In a list, `name` tells one button from the next. */
 export default function FavouriteButton({ talentId, name }) {
   const { t } = useTranslation("directory");
-  const { data } = useRecord(["favourites"], directoryApi.favourites);
+  const { data } = useFavourites();
   const mark = useCommand(({ id, wanted }) =>
     wanted ? directoryApi.addFavourite(id) : directoryApi.removeFavourite(id),
   );

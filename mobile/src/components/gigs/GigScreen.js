@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useGig } from "../../hooks/useGig";
+import { useReceivedBids } from "../../hooks/useReceivedBids";
+import { useUser } from "../../hooks/useUser";
 import { findListedRow } from "../../utils/findListedRow";
 import { QueryBoundary, Screen } from "../ui";
 import { hasContent } from "../ui/QueryBoundary";
@@ -15,12 +17,15 @@ export default function GigScreen() {
   const { id } = useLocalSearchParams();
   const query = useGig(id);
   const gig = hasContent(query) ? query.data : undefined;
+  // The bids are asked for together with the gig, not after it.
+  useReceivedBids(id, { enabled: useUser().role === "organizer" && query.isPending });
   if (gig?.lineup) return <OwnGigScreen key={id} gig={gig} />;
   if (gig?.acts) return <BidderGigScreen key={id} gig={gig} />;
 
   const known = gig ?? findListedRow(["discover"], id) ?? findListedRow(["gigs"], id);
+  const named = known ?? findListedRow(["bids"], id, "gigId")?.gig;
   return (
-    <Screen title={known?.title ?? t("gig")}>
+    <Screen title={named?.title ?? t("gig")}>
       {known ? <GigSummaryCard gig={known} /> : null}
       <QueryBoundary query={query}>{() => <GigAboutCard gig={gig} />}</QueryBoundary>
     </Screen>

@@ -5,6 +5,6 @@ import OfferFormLoader from "./OfferFormLoader";
 export default function NewOfferScreen() {
   const { talentId, gigId, bookingId, offerId } = useLocalSearchParams();
   if (useUser().role !== "organizer") return <Redirect href="/inbox" />;
-  if (!talentId && !bookingId && !offerId) return <Redirect href="/talent" />;
+  if (!talentId) return <Redirect href="/talent" />;
   return <OfferFormLoader params={{ talentId, gigId, bookingId, offerId }} />;
 }

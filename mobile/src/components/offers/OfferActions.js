@@ -24,7 +24,9 @@ function useMainAction(offer, commands) {
   if (may("withdraw")) return takeBack("withdraw");
   if (may("withdraw-counter")) return takeBack("withdrawCounter");
   if (offer.bookingId) return link("openBooking", `/booking/${offer.bookingId}`);
-  return isOrganizer ? link("sendAgain", `/offer/new?offerId=${offer.id}`) : null;
+  return isOrganizer
+    ? link("sendAgain", `/offer/new?talentId=${offer.talentId}&offerId=${offer.id}`)
+    : null;
 }
 
 /** An offer's footer. It offers what the server's `actions` allow. */

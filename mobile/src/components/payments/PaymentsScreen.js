@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { usePayoutAccounts } from "../../hooks/usePaymentMethods";
 import { useScopeName } from "../../hooks/useScopeName";
 import { useUser } from "../../hooks/useUser";
 import { Screen, SubTabs } from "../ui";
@@ -13,7 +14,10 @@ const TALENT_SIDE_TABS = { payouts: PayoutList, invoices: InvoiceList, accounts:
 
 export default function PaymentsScreen() {
   const { t } = useTranslation("payments");
-  const tabs = useUser().role === "organizer" ? ORGANIZER_TABS : TALENT_SIDE_TABS;
+  const isOrganizer = useUser().role === "organizer";
+  // Rows show the state of their accounts, which are asked for together with the list.
+  usePayoutAccounts(null, { enabled: !isOrganizer });
+  const tabs = isOrganizer ? ORGANIZER_TABS : TALENT_SIDE_TABS;
   const names = Object.keys(tabs);
   const { tab: requested } = useLocalSearchParams();
   const tab = names.includes(requested) ? requested : names[0];

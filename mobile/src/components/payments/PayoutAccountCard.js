@@ -6,6 +6,12 @@ import PaymentMethodSheet from "../onboarding/PaymentMethodSheet";
 import { Card, LinkRow, QueryBoundary, Spinner, TextButton } from "../ui";
 import ProposedAccount from "./ProposedAccount";
 
+function standingOf(account) {
+  if (!account) return { tone: "waiting", hint: "accounts.noneHint" };
+  if (account.hasFailed) return { tone: "failed", hint: "accounts.failed" };
+  return { tone: "done", hint: "accounts.inUse" };
+}
+
 /** Where an act is paid or, with no `talentId`, the agency. `label` heads the card. */
 export default function PayoutAccountCard({ talentId, label }) {
   const { t } = useTranslation("payments");
@@ -18,9 +24,9 @@ export default function PayoutAccountCard({ talentId, label }) {
           <>
             <LinkRow
               icon={Landmark}
-              tone={current ? "done" : "waiting"}
+              tone={standingOf(current).tone}
               title={current ? t("accountEnding", { last4: current.last4 }) : t("accounts.none")}
-              subtitle={t(current ? "accounts.inUse" : "accounts.noneHint")}
+              subtitle={t(standingOf(current).hint)}
               right={
                 <TextButton
                   label={t(current ? "accounts.change" : "accounts.add")}

@@ -21,7 +21,7 @@ export default function PayoutSharesCard({ payout, isOnRoster }) {
       <ListCard
         testID="payout-card"
         title={payout.title}
-        subtitle={`${payout.stageName} · ${format.day(payout.performanceAt, payout.timeZone)}`}
+        subtitle={`${format.day(payout.performanceAt, payout.timeZone)} · ${payout.stageName}`}
         right={<StatusPill kind="payout" status={payout.status} />}
         onPress={isOnRoster ? () => openScreen(`/booking/${payout.bookingId}`) : undefined}
       >

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { AppText, Card, Row, Tag } from "../ui";
 import ActSummaryCard from "./ActSummaryCard";
 import PhotoGallery from "./PhotoGallery";
+import { photoSource } from "./photoSource";
 import RecordingsCard from "./RecordingsCard";
 
 /** A profile as organizers see it. The editor's Preview draws it from the form. */
@@ -12,7 +13,7 @@ export default function ActProfile({ act }) {
   return (
     <>
       {photos.length > 0 ? <PhotoGallery photos={photos} /> : null}
-      <ActSummaryCard act={act} portrait={photos[0]} />
+      <ActSummaryCard act={act} photoUrl={photos[0] && photoSource(photos[0])} />
       {act.bio || act.genres.length > 0 ? (
         <Card label={t("about")}>
           {act.bio ? <AppText selectable>{act.bio}</AppText> : null}

@@ -6,12 +6,14 @@ import ImagePlus from "lucide-react-native/icons/image-plus";
 import Share2 from "lucide-react-native/icons/share-2";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "../../hooks/useCommand";
+import { useFavourites } from "../../hooks/useFavourites";
 import { useRecord } from "../../hooks/useRecord";
 import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
 import { showToast } from "../../lib/overlays";
 import { shareLink } from "../../lib/shareLink";
 import { profileApi } from "../../services/profileApi";
+import { findListedRow } from "../../utils/findListedRow";
 import FavouriteButton from "../directory/FavouriteButton";
 import {
   Banner,
@@ -25,20 +27,29 @@ import {
 } from "../ui";
 import { hasContent } from "../ui/QueryBoundary";
 import ActProfile from "./ActProfile";
+import ActSummaryCard from "./ActSummaryCard";
+
+const findListedAct = (id) =>
+  findListedRow(["directory"], id) ??
+  findListedRow(["suggestedActs"], id) ??
+  findListedRow(["bids"], id, "talentId")?.talent;
 
 export default function ActScreen({ talentId }) {
   const { t } = useTranslation("profile");
   const id = useLocalSearchParams().id ?? talentId;
   const isOrganizer = useUser().role === "organizer";
   const query = useRecord(["act", id], () => profileApi.get(id));
+  useFavourites({ enabled: isOrganizer });
   const publishing = useCommand((published) => profileApi.change(id, { published }), {
     onSuccess: ({ published }) =>
       showToast(t(published ? "publishing.published" : "publishing.unpublished")),
   });
 
   if (!hasContent(query)) {
+    const known = findListedAct(id);
     return (
-      <Screen title={t("common:places.profile")}>
+      <Screen title={t("common:places.profile")} subtitle={known?.stageName}>
+        {known ? <ActSummaryCard act={known} photoUrl={known.photoUrl} /> : null}
         <QueryBoundary query={query} />
       </Screen>
     );

@@ -17,9 +17,9 @@ import {
   Row,
   StatusPill,
 } from "../ui";
-import { photoSource } from "./photoSource";
 
-export default function ActSummaryCard({ act, portrait }) {
+/** `act` is a profile, or the little that a list row knows of one. */
+export default function ActSummaryCard({ act, photoUrl }) {
   const { t } = useTranslation("profile");
   const format = useFormat();
   const { performedCount, cancelledCount, travelRadiusKm } = act;
@@ -30,16 +30,18 @@ export default function ActSummaryCard({ act, portrait }) {
   return (
     <Card>
       <Row gap={12}>
-        <Avatar name={act.stageName} photoUrl={portrait && photoSource(portrait)} size={56} />
+        <Avatar name={act.stageName} photoUrl={photoUrl} size={56} />
         <Column gap={2} grow>
           <AppText variant="title" role="heading" aria-level={2}>
             {act.stageName}
           </AppText>
-          <AppText variant="caption">{format.categories(act.categories)}</AppText>
+          <Row wrap>
+            <AppText variant="caption">{format.categories(act.categories)}</AppText>
+            {act.canManage ? (
+              <StatusPill kind="profile" status={act.published ? "published" : "unpublished"} />
+            ) : null}
+          </Row>
         </Column>
-        {act.canManage ? (
-          <StatusPill kind="profile" status={act.published ? "published" : "unpublished"} />
-        ) : null}
       </Row>
       <Facts
         items={[
@@ -51,23 +53,27 @@ export default function ActSummaryCard({ act, portrait }) {
           { icon: BadgeCheck, text: trackRecord.filter(Boolean).join(" · ") },
         ]}
       />
-      <Divider />
-      <Row spread align="flex-start">
-        <Figure
-          variant="amount"
-          color="accentText"
-          label={t("fee")}
-          value={feeRangeText(act, format, t)}
-        />
-        {act.setLengthMin ? (
-          <Figure
-            variant="amount"
-            align="flex-end"
-            label={t("setLength")}
-            value={t("minutes", { count: act.setLengthMin })}
-          />
-        ) : null}
-      </Row>
+      {act.currency ? (
+        <>
+          <Divider />
+          <Row spread align="flex-start">
+            <Figure
+              variant="amount"
+              color="accentText"
+              label={t("fee")}
+              value={feeRangeText(act, format, t)}
+            />
+            {act.setLengthMin ? (
+              <Figure
+                variant="amount"
+                align="flex-end"
+                label={t("setLength")}
+                value={t("minutes", { count: act.setLengthMin })}
+              />
+            ) : null}
+          </Row>
+        </>
+      ) : null}
       {act.agencyName ? (
         <>
           <Divider />

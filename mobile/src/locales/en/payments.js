@@ -44,6 +44,7 @@ export default {
     agency: "{{agency}} · commission",
     none: "No payout account",
     noneHint: "Money waits until there is one",
+    failed: "A payout to this account failed",
     inUse: "Payouts go here",
     add: "Add",
     change: "Change",

@@ -44,6 +44,7 @@ export default {
     agency: "{{agency}} · comisión",
     none: "Sin cuenta de cobro",
     noneHint: "El dinero espera hasta que haya una",
+    failed: "Falló un cobro en esta cuenta",
     inUse: "Los cobros llegan aquí",
     add: "Añadir",
     change: "Cambiar",
