@@ -1,17 +1,33 @@
 import { sql } from "drizzle-orm";
-import { schemaFingerprint } from "../platform/database/schema.js";
+import { readMigrations, schemaFingerprint } from "../platform/database/schema.js";
 import { OperatorError } from "../platform/settings.js";
 import { listForeignKeys, listTables } from "./catalog.js";
 import { FORMAT } from "./dump.js";
 import { damaged, readBackup } from "./file.js";
 
-function checkHeading(heading, file) {
+/** Our migrations as `[those that the backup has, those that came later]`. */
+function splitMigrations(heading, file) {
   if (heading?.format !== FORMAT) throw damaged(file);
-  if (heading.schema !== schemaFingerprint()) {
+  const all = readMigrations();
+  const count =
+    1 + all.findIndex((_, last) => schemaFingerprint(all.slice(0, last + 1)) === heading.schema);
+  if (count === 0) {
     throw new OperatorError(
-      `${file} has the tables of version ${heading.version}. Restore it with that version, then upgrade.`,
+      `${file} has the tables of version ${heading.version}, which this one does not know. Upgrade first.`,
     );
   }
+  return [all.slice(0, count), all.slice(count)];
+}
+
+async function apply(tx, migrations) {
+  for (const statement of migrations.flatMap((migration) => migration.sql))
+    await tx.execute(statement);
+}
+
+async function rebuildTables(tx, migrations) {
+  await tx.execute("drop schema public cascade");
+  await tx.execute("create schema public");
+  await apply(tx, migrations);
 }
 
 // Starting a server leaves rows of its own, such as secrets. Without users it is still empty.
@@ -67,18 +83,21 @@ async function load(tx, tables, records, file) {
   }
 }
 
-/** All of the backup or none of it. */
+/** All of the backup or none of it. An older one is loaded into the tables of its day, and migrated. */
 export async function restoreBackup(db, file) {
   await db.transaction(async (tx) => {
     await checkEmpty(tx);
-    const tables = await listTables(tx);
     const records = readBackup(file);
     try {
-      checkHeading((await records.next()).value, file);
+      const [ofBackup, later] = splitMigrations((await records.next()).value, file);
+      if (later.length > 0) await rebuildTables(tx, ofBackup);
+      const tables = await listTables(tx);
       await withoutGuards(tx, tables, () => load(tx, tables, records, file));
+      await apply(tx, later);
     } finally {
       await records.return();
     }
-    for (const { name } of tables) await tx.execute(sql`analyze ${sql.identifier(name)}`);
+    for (const { name } of await listTables(tx))
+      await tx.execute(sql`analyze ${sql.identifier(name)}`);
   });
 }

@@ -8,6 +8,7 @@ import { listForeignKeys } from "../../src/backups/catalog.js";
 import { dumpDatabase } from "../../src/backups/dump.js";
 import { readBackup, saveBackup } from "../../src/backups/file.js";
 import { restoreBackup } from "../../src/backups/restore.js";
+import { readMigrations, schemaFingerprint } from "../../src/platform/database/schema.js";
 import { openTestDatabase } from "../support/database.js";
 import { folderGatewayEnv, readGatewayBooks } from "../support/folderGateway.js";
 import { startMarketplace } from "../support/marketplace.js";
@@ -46,7 +47,7 @@ test("a restore gives back every row, or changes nothing", async (t) => {
     [Buffer.from("some other file"), /not a complete backup/],
     [bytes.subarray(0, -200), /not a complete backup/],
     [gzipSync(text.replace(/.*\n$/, "")), /not a complete backup/],
-    [gzipSync(text.replace('"schema":"', '"schema":"older')), /Restore it with that version/],
+    [gzipSync(text.replace('"schema":"', '"schema":"newer')), /Upgrade first/],
   ];
   for (const [content, explanation] of mistakes) {
     await writeFile(spoiled, content);
@@ -61,6 +62,26 @@ test("a restore gives back every row, or changes nothing", async (t) => {
     /append-only/.test(cause.message),
   );
   await assert.rejects(restoreBackup(target.db, file), /already has users/);
+});
+
+test("a backup made before the latest migration is restored whole, and migrated", async (t) => {
+  const { folder } = await siteFor(t, { onPostgres: false });
+  const [file, copy] = ["file", "copy"].map((name) => join(folder, name));
+  const [market, target] = await Promise.all([startMarketplace(), openTestDatabase()]);
+  t.after(() => Promise.all([market.close(), target.close()]));
+  await market.book({ organizer: await market.organizer(), act: await market.talent() });
+  await saveBackup(dumpDatabase(market.ctx.db), file);
+  // The first migration has every table; the second adds the ledger's triggers.
+  const earlier = schemaFingerprint(readMigrations().slice(0, 1));
+  const text = gunzipSync(await readFile(file)).toString();
+  await writeFile(file, gzipSync(text.replace(schemaFingerprint(), earlier)));
+
+  await restoreBackup(target.db, file);
+  await saveBackup(dumpDatabase(target.db), copy);
+  assert.deepEqual(await rowsIn(copy), await rowsIn(file));
+  await assert.rejects(target.db.execute("delete from ledger_entries"), ({ cause }) =>
+    /append-only/.test(cause.message),
+  );
 });
 
 // With PostgreSQL at hand this also moves the marketplace there, and back.
