@@ -22,7 +22,7 @@ test("acceptance check 12: a late cancellation at 50% pays out half the fee and 
   const page = await openAs(organizer, path);
   await fromMenu(page, "Cancel booking");
   await expect(sheet(page)).toContainText(
-    /\$1,050To Velvet Hour− \$500Refund to Lakeside Events\$550/,
+    /\$1,050To Velvet Hour−\s\$500Refund to Lakeside Events\$550/,
   );
   await fill(sheet(page), { "Reason (optional)": "The marquee flooded." });
   await expectAccessible(page);
