@@ -59,7 +59,7 @@ export default function CalendarPane({ firstActId = null, ...frame }) {
   const calendar = useCalendar(talentId);
   const { query, view, day, clashCount, onlyClashes } = calendar;
   const isUnknown = !query.data && (query.isError || query.isPaused);
-  const name = acts.find(({ id }) => id === talentId)?.stageName ?? t("common:allTalent");
+  const name = talentId ? acts.find(({ id }) => id === talentId)?.stageName : t("common:allTalent");
 
   const header = (
     <>
