@@ -24,9 +24,9 @@ function formatMinorUnits(amount, currency, locale, options) {
   const unit = 10 ** minorDigits(currency);
   const digits = amount % unit === 0 ? 0 : minorDigits(currency);
   return formatterFor(locale, {
-    ...options,
     minimumFractionDigits: digits,
     maximumFractionDigits: digits,
+    ...options,
   }).format(amount / unit);
 }
 

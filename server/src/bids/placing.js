@@ -5,17 +5,19 @@ import { overlapsBooking } from "../availability/labels.js";
 import { slotHeldBy } from "../gigs/slots.js";
 import { gigs } from "../gigs/tables.js";
 import { changeAndNotify } from "../notifications/notify.js";
-import { pickColumns } from "../platform/columns.js";
-import { conflict } from "../platform/errors.js";
+import { packed, pickColumns } from "../platform/columns.js";
+import { conflict, found } from "../platform/errors.js";
 import { firstRow, rowsFromJson, withDefaults } from "../platform/statements.js";
 import { rosterLinks } from "../roster/tables.js";
 import {
   actIdFor,
+  activeLink,
   linkIsActive,
   mayActFor,
+  representation,
   requireAuthority,
-  selectActs,
 } from "../talent/authority.js";
+import { actSummary } from "../talent/queries.js";
 import { talents } from "../talent/tables.js";
 import { bidNotice, commitment } from "./commitment.js";
 import { bidIsPending } from "./conditions.js";
@@ -28,29 +30,35 @@ import { bids } from "./tables.js";
 const versionOf = (table) => sql`${table}.xmin::text`;
 
 const readFacts = firstRow((ctx, { gigId, talentId }) =>
-  selectActs(ctx, {
-    gig: {
-      ...gigOfBid,
-      ...pickColumns(
-        gigs,
-        "organizerId",
-        "category",
-        "lat",
-        "lng",
-        "budgetMin",
-        "budgetMax",
-        "currency",
-      ),
-    },
-    gigVersion: versionOf(gigs),
-    linkVersion: versionOf(rosterLinks),
-    holdsSlot: sql`exists ${slotHeldBy(ctx, gigs.id, talents.id)}`,
-    isBidding: sql`exists (select from ${bids} where ${bids.gigId} = ${gigs.id} and ${bids.talentId} = ${talents.id} and ${bidIsPending})`,
-    overlaps: overlapsBooking(talents.id, gigs.startAt, gigs.endAt),
-    mayAct: sql`${mayActFor(ctx.user, talents.id)}`,
-  })
+  ctx.db
+    .select({
+      act: packed({
+        ...actSummary,
+        ...pickColumns(talents, "lat", "lng", "travelRadiusKm", "feeMin", "feeMax", "currency"),
+        ...representation,
+        linkVersion: versionOf(rosterLinks),
+        mayAct: mayActFor(ctx.user, talents.id),
+        holdsSlot: sql`exists ${slotHeldBy(ctx, gigs.id, talents.id)}`,
+        overlaps: overlapsBooking(talents.id, gigs.startAt, gigs.endAt),
+      }),
+      gig: packed({
+        ...gigOfBid,
+        ...pickColumns(gigs, "organizerId", "category", "lat", "lng"),
+        ...pickColumns(gigs, "budgetMin", "budgetMax", "currency"),
+        version: versionOf(gigs),
+      }),
+    })
+    .from(talents)
+    .leftJoin(rosterLinks, activeLink)
     .innerJoin(gigs, eq(gigs.id, gigId))
     .where(eq(talents.id, talentId)),
+);
+
+const findPendingBid = firstRow(({ db }, { gigId, talentId }) =>
+  db
+    .select({ id: bids.id })
+    .from(bids)
+    .where(and(eq(bids.gigId, gigId), eq(bids.talentId, talentId), bidIsPending)),
 );
 
 const insertIfUnchanged = changeAndNotify(
@@ -78,12 +86,11 @@ const insertIfUnchanged = changeAndNotify(
 /** Answers with the new bid. */
 export async function placeBid(ctx, gigId, input) {
   const talentId = actIdFor(ctx, input.talentId);
-  const act = requireAuthority(await readFacts(ctx, { gigId, talentId }));
-  const { gig, gigVersion, linkVersion, overlaps } = act;
+  const { act, gig } = found(await readFacts(ctx, { gigId, talentId }));
+  const { stageName, linkVersion, overlaps } = requireAuthority(act);
   if (gigStatusAt(gig, ctx.clock.now()) !== "open") throw conflict("bidding_closed");
   if (act.holdsSlot) throw conflict("already_booked");
   const terms = commitment(ctx, act, gig, input.amount);
-  if (act.isBidding) throw conflict("already_bid");
 
   const bid = withDefaults(bids, {
     gigId,
@@ -93,19 +100,22 @@ export async function placeBid(ctx, gigId, input) {
     ...terms,
     createdAt: ctx.clock.now(),
   });
-  const notice = bidNotice("bids.placed", { ...bid, gig, stageName: act.stageName });
+  const notice = bidNotice("bids.placed", { gig, talentId, stageName, amount: bid.amount });
   const isPlaced = await insertIfUnchanged(
     ctx,
-    { json: JSON.stringify([bid]), gigId, gigVersion, talentId, linkVersion },
+    { json: JSON.stringify([bid]), gigId, gigVersion: gig.version, talentId, linkVersion },
     [notice],
   );
-  if (!isPlaced) return placeBid(ctx, gigId, input);
+  if (!isPlaced) {
+    if (await findPendingBid(ctx, { gigId, talentId })) throw conflict("already_bid");
+    return placeBid(ctx, gigId, input);
+  }
   return presentBid(ctx, {
-    ...bid,
     gig,
     talent: act,
     placedByName: publicName(ctx.user),
     bookingStatus: null,
     overlaps,
+    ...bid,
   });
 }

@@ -56,10 +56,10 @@ export function presentBid(ctx, { shortlisted, commissionBp, overlaps, ...row })
   const side = sideOf(ctx.user);
   const bid = bidAt(row, row.gig, now);
   return {
-    ...bid,
-    ...(side === "organizer" ? { shortlisted } : { commissionPct: toPercent(commissionBp) }),
     actions: allowedActions(bidTable, bid, side, now),
     warnings: overlapWarnings(ctx, overlaps && bid.status === "pending"),
+    ...(side === "organizer" ? { shortlisted } : { commissionPct: toPercent(commissionBp) }),
+    ...bid,
   };
 }
 

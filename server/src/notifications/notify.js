@@ -15,8 +15,8 @@ export const announce = async (ctx, ...audiences) =>
   refreshScreens(ctx, await userIdsOf(ctx, ...audiences));
 
 const asRow = (ctx, { to, kind, subject, values, once }) => ({
-  ...to,
   id: newId(),
+  ...to,
   kind,
   subject,
   values: { actor: ctx.user ? publicName(ctx.user) : undefined, ...values },
@@ -33,16 +33,16 @@ export function changeAndNotify(buildChange) {
 
   async function send(ctx, values, notices) {
     const rows = new Map(notices.map((notice) => asRow(ctx, notice)).map((row) => [row.id, row]));
-    const readers = await deliver(ctx, { ...values, notices: JSON.stringify([...rows.values()]) });
+    const readers = await deliver(ctx, { notices: JSON.stringify([...rows.values()]), ...values });
     if (readers.length === 0) return false;
 
     await recordActivity(ctx, notices);
     for (const reader of readers.filter(({ isStored }) => isStored)) {
       const notification = {
-        ...rows.get(reader.noticeId),
-        talentId: reader.talentId,
         createdAt: ctx.clock.now(),
         readAt: null,
+        ...rows.get(reader.noticeId),
+        talentId: reader.talentId,
       };
       emitTo(ctx, [reader.userId], "notification", presentNotification(notification, reader));
     }

@@ -59,3 +59,17 @@ export const storedColumns = (table) =>
 
 export const pickColumns = (table, ...keys) =>
   Object.fromEntries(keys.map((key) => [key, table[key]]));
+
+/** Selects many values as one object. The driver's cost goes by the number of columns, not their size. */
+export function packed(fields) {
+  const entries = Object.entries(fields);
+  const values = sql.join(Object.values(fields), sql`, `);
+  return sql`json_build_array(${values})`.mapWith((row) => {
+    const record = {};
+    entries.forEach(([key, { dataType }], position) => {
+      const value = row[position];
+      record[key] = dataType === "date" && value !== null ? new Date(value) : value;
+    });
+    return record;
+  });
+}

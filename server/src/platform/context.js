@@ -4,12 +4,8 @@ import { translatorFor } from "./i18n.js";
  * `ctx` is the first argument of every command and query: the server's services
  * (db, clock, settings, gateway, sockets, jobs, log), plus who is asking and in what language.
  */
-export const contextFor = (services, user = null, language = user?.language ?? "en") => ({
-  ...services,
-  user,
-  language,
-  t: translatorFor(language),
-});
+export const contextFor = (services, user = null, language = user?.language ?? "en") =>
+  Object.assign({}, services, { user, language, t: translatorFor(language) });
 
 const DEADLOCK = "40P01";
 const MAX_TRIES = 3;
@@ -23,7 +19,7 @@ export async function transact(ctx, work, triesLeft = MAX_TRIES) {
   const committed = [];
   let result;
   try {
-    result = await ctx.db.transaction((db) => work({ ...ctx, db, committed }));
+    result = await ctx.db.transaction((db) => work({ committed, ...ctx, db }));
   } catch (error) {
     if (error.cause?.code !== DEADLOCK || triesLeft === 1) throw error;
     return transact(ctx, work, triesLeft - 1);

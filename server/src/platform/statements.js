@@ -41,6 +41,20 @@ function prepareVariant(name, build, { db, user }, values, choices) {
   }
 }
 
+class Parameters {
+  constructor({ user, clock, gateway }, values) {
+    this.$userId = user?.id;
+    this.$talentId = user?.talentId;
+    this.$now = clock?.now();
+    this.$gateway = gateway?.name;
+    Object.assign(this, values);
+  }
+
+  get $newId() {
+    return newId();
+  }
+}
+
 /**
  * Turns `(ctx, values, choices) => query` into a function of the same arguments that runs a prepared
  * statement. The query is built once for each role, set of values present, and `choices` (a few
@@ -57,16 +71,7 @@ export function statement(build) {
     const built = bySession.get(ctx.db.session);
     if (!built.has(variant))
       built.set(variant, prepareVariant(names.get(variant), build, ctx, values, choices));
-    return built.get(variant).execute({
-      ...values,
-      $userId: ctx.user?.id,
-      $talentId: ctx.user?.talentId,
-      $now: ctx.clock?.now(),
-      $gateway: ctx.gateway?.name,
-      get $newId() {
-        return newId();
-      },
-    });
+    return built.get(variant).execute(new Parameters(ctx, values));
   };
 }
 

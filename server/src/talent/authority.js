@@ -27,15 +27,16 @@ export function sideOf(user) {
 
 export const activeLink = and(eq(rosterLinks.talentId, talents.id), linkIsActive);
 
-/** Acts with their representative and rate as they are now; an act with none has a rate of 0. */
+/** For a query that joins `activeLink`. An act with no representative has a rate of 0. */
+export const representation = {
+  repUserId: rosterLinks.repUserId,
+  commissionBp: sql`coalesce(${rosterLinks.commissionBp}, 0)`.mapWith(Number),
+};
+
+/** Acts with their representative and rate as they are now. */
 export const selectActs = (ctx, extraColumns) =>
   ctx.db
-    .select({
-      ...storedColumns(talents),
-      repUserId: rosterLinks.repUserId,
-      commissionBp: sql`coalesce(${rosterLinks.commissionBp}, 0)`.mapWith(Number),
-      ...extraColumns,
-    })
+    .select({ ...storedColumns(talents), ...representation, ...extraColumns })
     .from(talents)
     .leftJoin(rosterLinks, activeLink);
 

@@ -1,13 +1,19 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
+const REST_MS = 10;
+
 const NOTIFY_ALL =
   "select pg_notify(channel, payload) from unnest($1::text[], $2::text[]) as event(channel, payload)";
 
 /**
- * A `query` function for the socket adapter, which sends one NOTIFY for each event. Those that
- * arrive during a round trip go together in the next, in order, so a busy server builds no backlog.
+ * A `query` function for the socket adapter, which sends one NOTIFY for each event. A lone event goes
+ * at once. Those close behind it go together, in order, since each round trip costs a commit.
  */
 export function queryWithBatchedNotify(pool) {
   let waiting = [];
-  let sending = Promise.resolve();
+  let sending;
+  let rested = Promise.resolve();
+  const rest = () => sleep(REST_MS);
 
   function sendWaiting() {
     const events = waiting;
@@ -20,7 +26,10 @@ export function queryWithBatchedNotify(pool) {
 
   return (text, values) => {
     if (!text.startsWith("SELECT pg_notify")) return pool.query(text, values);
-    if (waiting.push(values) === 1) sending = sending.then(sendWaiting, sendWaiting);
+    if (waiting.push(values) === 1) {
+      sending = rested.then(sendWaiting);
+      rested = sending.then(rest, rest);
+    }
     return sending;
   };
 }
