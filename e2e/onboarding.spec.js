@@ -109,4 +109,5 @@ test("acceptance check 1: a new act finishes onboarding to an empty Home and an 
   await fromDrawer(page, "Profile");
   await expect(text(page, "Velvet Hour")).toBeVisible();
   await expect(text(page, /^Unpublished$/)).toBeVisible();
+  await expect(text(page, "Travels 50 mi")).toBeVisible();
 });

@@ -1,5 +1,6 @@
 export const EARTH_RADIUS_KM = 6371.0088;
 export const MAX_RADIUS_KM = 20_000;
+export const KM_PER_MILE = 1.609344;
 
 /** A millimetre is added to every radius, so that rounding never shuts out a point on its boundary. */
 export const BOUNDARY_KM = 1e-6;

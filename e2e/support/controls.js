@@ -43,8 +43,12 @@ export async function fromDrawer(page, name) {
   await tap(page.getByRole("dialog", { name: "Menu" }), name);
 }
 
+export async function findViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
 export async function expectAccessible(page) {
   await expect(page.getByRole("main").or(page.getByRole("dialog")).first()).toBeVisible();
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+  expect(await findViolations(page)).toEqual([]);
 }

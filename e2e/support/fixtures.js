@@ -1,10 +1,11 @@
 import { test as base, expect } from "@playwright/test";
 import { MINUTE } from "@talent-booking/domain/time";
+import { roomOf } from "../../server/src/platform/realtime.js";
 import { startMarketplace } from "../../server/test/support/marketplace.js";
 import { signedInStorage } from "./device.js";
 
 // Chromium itself logs refused and failed requests, which tests bring about on purpose.
-const NETWORK_NOISE = /status of 4\d\d|net::ERR_|^WebSocket connection to/;
+const NETWORK_NOISE = /status of (4\d\d|503)|net::ERR_|^WebSocket connection to/;
 
 export const test = base.extend({
   marketEnv: [{}, { option: true }],
@@ -16,7 +17,10 @@ export const test = base.extend({
     await market.close();
   },
 
-  /** Opens the app on a new device, as `person` or with null signed out. Console errors fail the test. */
+  /**
+   * Opens the app on a new device, as `person` or with null signed out. Console errors fail the test.
+   * It waits for the app's socket, since an event sent before then never reaches the screen.
+   */
   openAs: async ({ browser, market }, use) => {
     const contexts = [];
     const errors = [];
@@ -38,7 +42,11 @@ export const test = base.extend({
           errors.push(message.text());
         }
       });
+      const socketCount = () =>
+        market.ctx.sockets.of("/").adapter.rooms.get(roomOf(person.id))?.size ?? 0;
+      const before = person?.role && socketCount();
       await page.goto(path);
+      if (person?.role) await expect.poll(socketCount, { intervals: [25] }).toBeGreaterThan(before);
       return page;
     });
 

@@ -138,6 +138,16 @@ describe("profiles", () => {
   });
 });
 
+test("a city's country is named in the reader's language", async () => {
+  const countryIn = async (language) =>
+    (await act.get("/cities?q=Austin", undefined, { "accept-language": language })).items[0]
+      .countryName;
+  assert.deepEqual(
+    [await countryIn("en"), await countryIn("es")],
+    ["United States", "Estados Unidos"],
+  );
+});
+
 describe("notifications", () => {
   test("they are worded in the reader's language, counted until read, and can be muted by group", async () => {
     const host = await market.organizer();

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { CATEGORIES } from "@talent-booking/domain/categories";
 import fc from "fast-check";
-import { strToU8, unzipSync, zipSync } from "fflate";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import iconv from "iconv-lite";
 import writeExcelFile from "write-excel-file/node";
 import { citiesByPopulation } from "../src/cities/gazetteer.js";
@@ -125,6 +125,22 @@ TIN  ROOF,dj,Boston,US,10`);
   );
   assert.deepEqual(rows[0].values.categories, ["band", "singer"]);
   assert.equal(rows[2].cityChoices[0].region, "Missouri");
+});
+
+test("a formula's error is its row's problem, in a CSV or a workbook", async () => {
+  for (const shown of ["#N/A", "#DIV/0!", "#NAME?", "#¡REF!"])
+    assert.match(await readOne("Bio", shown), /formula's error/);
+  assert.equal((await readOne("Bio", "#1 in Texas!")).bio, "#1 in Texas!");
+
+  const rows = [
+    ["Name", "Category", "City", "Min fee"],
+    ["Moth", "dj", "Chicago", 777],
+  ];
+  const parts = unzipSync(await workbook(rows));
+  const sheet = "xl/worksheets/sheet1.xml";
+  const broken = '<c r="D2" t="e"><f>Fees!A1</f><v>#REF!</v></c>';
+  parts[sheet] = strToU8(strFromU8(parts[sheet]).replace(/<c r="D2".*?<\/c>/, broken));
+  assert.match((await valuesOf(zipSync(parts)))[0], /“#REF!”: This is a formula's error/);
 });
 
 test("a file with no header keeps its first row", async () => {

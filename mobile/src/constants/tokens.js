@@ -41,6 +41,9 @@ export const radii = { card: 24, tile: 20, nested: 16, square: 10, pill: 999 };
 
 export const sizes = { target: 44, control: 48, column: 560, fact: 13, icon: 18, navIcon: 23 };
 
+/** Capitals in a pill stop growing here, so that large text leaves their words whole. */
+export const PILL_TEXT_SCALE = 1.5;
+
 export const shadows = {
   card: "0 1px 3px rgba(15, 23, 42, 0.05)",
   floating: "0 8px 24px rgba(15, 23, 42, 0.16)",

@@ -2,7 +2,7 @@ import { MINUTE } from "@talent-booking/domain/time";
 import { accountApi } from "../services/accountApi";
 import { useRecord } from "./useRecord";
 
-const NOTHING_OPTIONAL = { demoRoles: [], providers: [], testPayments: false, mail: false };
+const UNKNOWN = { demoRoles: [], providers: [], testPayments: false, mail: null };
 
 export const useServerConfig = () =>
-  useRecord(["config"], accountApi.config, { staleTime: MINUTE }).data ?? NOTHING_OPTIONAL;
+  useRecord(["config"], accountApi.config, { staleTime: MINUTE }).data ?? UNKNOWN;

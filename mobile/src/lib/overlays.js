@@ -9,11 +9,16 @@ export const currentMenu = createSignal(null);
 
 let toastTimer;
 
+export function hideToast() {
+  clearTimeout(toastTimer);
+  currentToast.set(null);
+}
+
 export function showToast(message, { tone = "done", detail, onPress } = {}) {
   clearTimeout(toastTimer);
   currentToast.set({ message, tone, detail, onPress });
   AccessibilityInfo.announceForAccessibility(message);
-  toastTimer = setTimeout(() => currentToast.set(null), onPress ? 2 * TOAST_MS : TOAST_MS);
+  toastTimer = setTimeout(hideToast, onPress ? 2 * TOAST_MS : TOAST_MS);
 }
 
 export const showError = (error) => showToast(error.message, { tone: "failed" });

@@ -2,3 +2,6 @@
 export const offstage = null;
 
 export const noFocusRing = null;
+
+export const textBox = null;
+export const growWithText = null;

@@ -2,3 +2,7 @@
 export const offstage = { visibility: "hidden" };
 
 export const noFocusRing = { outlineStyle: "none" };
+
+// How text and inputs size themselves on a phone.
+export const textBox = { minWidth: 0, maxWidth: "100%", flexShrink: 0 };
+export const growWithText = { fieldSizing: "content" };

@@ -1,8 +1,8 @@
+import { KM_PER_MILE } from "@talent-booking/domain/geo";
 import { formatMoney, formatMoneyRange } from "@talent-booking/domain/money";
 import { DAY, HOUR, MINUTE } from "@talent-booking/domain/time";
 import { clockText, dayText, hoursText, momentText } from "@talent-booking/domain/timeText";
 
-const KM_PER_MILE = 1.609344;
 const MILE_REGIONS = ["US", "GB", "LR", "MM"];
 
 function roughSpan(milliseconds) {
@@ -15,6 +15,7 @@ function roughSpan(milliseconds) {
 export function createFormatters({ language, region, deviceZone, t }) {
   const locale = region ? `${language}-${region}` : language;
   const usesMiles = MILE_REGIONS.includes(region);
+  const distanceUnit = usesMiles ? { name: "mi", km: KM_PER_MILE } : { name: "km", km: 1 };
   const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
   const inUtc = (iso, options) =>
     new Date(iso).toLocaleString(locale, { ...options, timeZone: "UTC" });
@@ -28,6 +29,7 @@ export function createFormatters({ language, region, deviceZone, t }) {
     locale,
     deviceZone,
     usesMiles,
+    distanceUnit,
     number: (value) => numbers.format(value),
     percent: (value) => `${numbers.format(value)}%`,
     money: (amount, currency) => formatMoney(amount, currency, locale),
@@ -46,8 +48,7 @@ export function createFormatters({ language, region, deviceZone, t }) {
       if (elapsed < MINUTE) return t("time.justNow");
       return elapsed < 7 * DAY ? spanText("ago", elapsed) : day(instant);
     },
-    distance: (km) =>
-      `${numbers.format(Math.round(usesMiles ? km / KM_PER_MILE : km))} ${usesMiles ? "mi" : "km"}`,
+    distance: (km) => `${numbers.format(Math.round(km / distanceUnit.km))} ${distanceUnit.name}`,
     categories: (categories) => categories.map((name) => t(`category:${name}`)).join(", "),
   };
 }

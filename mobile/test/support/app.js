@@ -2,7 +2,7 @@ import { act, configure, render, screen, waitFor } from "@testing-library/react-
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
 import { openScreen } from "../../src/lib/navigation";
-import { currentToast } from "../../src/lib/overlays";
+import { hideToast } from "../../src/lib/overlays";
 import { queryClient } from "../../src/lib/queryClient";
 import { beginSession, endSession } from "../../src/lib/session";
 import { accountApi } from "../../src/services/accountApi";
@@ -47,7 +47,7 @@ beforeEach(() => {
 afterEach(async () => {
   await act(async () => {
     endSession({ byChoice: true });
-    currentToast.set(null);
+    hideToast();
   });
   expect(errors).toEqual([]);
 });

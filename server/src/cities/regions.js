@@ -15,13 +15,20 @@ const POSTAL_ABBREVIATIONS = {
   AU: ",act,nsw,nt,qld,sa,tas,vic,wa".split(","),
 };
 
-const englishNames = new Intl.DisplayNames("en", { type: "region" });
+const countryNames = Object.fromEntries(
+  LANGUAGES.map((language) => [language, new Intl.DisplayNames(language, { type: "region" })]),
+);
+
+export const withCountryName = (city, language) => ({
+  countryName: countryNames[language].of(city.country),
+  ...city,
+});
 
 function spellingsOf(country, languages) {
   const names = languages.flatMap((language) =>
     countries.getName(country, language, { select: "all" }),
   );
-  return [country, countries.alpha2ToAlpha3(country), englishNames.of(country), ...names]
+  return [country, countries.alpha2ToAlpha3(country), countryNames.en.of(country), ...names]
     .filter(Boolean)
     .map(foldName);
 }
@@ -32,7 +39,6 @@ const countryFacts = new Map(
   COUNTRY_CODES.map((country) => [
     country,
     {
-      countryName: englishNames.of(country),
       currency: isCurrency(countryToCurrency[country]) ? countryToCurrency[country] : "USD",
       words: spellingsOf(country, LANGUAGES).join(" "),
     },
@@ -42,8 +48,7 @@ const countryFacts = new Map(
 const regionNameOf = ({ country, regionCode }) => regionNames.get(`${country}.${regionCode}`) ?? "";
 
 export function describeArea(record) {
-  const { countryName, currency } = countryFacts.get(record.country);
-  return { region: regionNameOf(record), countryName, currency };
+  return { region: regionNameOf(record), currency: countryFacts.get(record.country).currency };
 }
 
 /** Whether each folded word starts, or with `whole` is, a word of the city's region or country. */

@@ -5,6 +5,7 @@ import { found } from "../platform/errors.js";
 import { pageOf, pageQuery, pageShape, readCursor } from "../platform/paging.js";
 import { ok } from "../platform/shapes.js";
 import { findCity, searchCities } from "./gazetteer.js";
+import { withCountryName } from "./regions.js";
 
 const cityShape = z.object({
   id: z.string(),
@@ -26,9 +27,12 @@ export default function cityRoutes(app) {
       querystring: pageQuery.extend({ q: optionalText(100).default("") }),
       response: ok(pageShape(cityShape)),
     },
-    handler: ({ query: { q, cursor, limit } }) => {
+    handler: ({ ctx, query: { q, cursor, limit } }) => {
       const offset = readCursor(cursor, z.int().min(0).max(250_000)) ?? 0;
-      return pageOf(searchCities(q, { offset, limit: limit + 1 }), limit, () => offset + limit);
+      const cities = searchCities(q, { offset, limit: limit + 1 }).map((city) =>
+        withCountryName(city, ctx.language),
+      );
+      return pageOf(cities, limit, () => offset + limit);
     },
   });
 
@@ -39,6 +43,6 @@ export default function cityRoutes(app) {
       params: z.object({ cityId: z.string() }),
       response: ok(cityShape),
     },
-    handler: ({ params }) => found(findCity(params.cityId)),
+    handler: ({ ctx, params }) => withCountryName(found(findCity(params.cityId)), ctx.language),
   });
 }

@@ -1,9 +1,9 @@
+import { KM_PER_MILE } from "@talent-booking/domain/geo";
 import { parseAmount, parsePercent, parseWholeNumber } from "@talent-booking/domain/typedNumbers";
 import { currencyOfMark, isMarkOf, markOfAmount } from "./currencyMarks.js";
 
 // Each reader answers `{ value }` or `{ problem, values }`, as the domain's parsers do.
 
-const KM_PER_MILE = 1.609344;
 const MILES = /(?<![a-z])(mi|miles?|millas)\b/i;
 const HOURS = /\s*(h|hrs?|hours?|horas?)$/i;
 

@@ -1,6 +1,7 @@
 import { toPercent } from "@talent-booking/domain/money";
 import { eq } from "drizzle-orm";
 import { users } from "../accounts/tables.js";
+import { withCountryName } from "../cities/regions.js";
 import { announce } from "../notifications/notify.js";
 import { transact } from "../platform/context.js";
 import { Refusal } from "../platform/errors.js";
@@ -19,17 +20,10 @@ export async function rosterActs(ctx) {
   }));
 }
 
-function presentRow({
-  line,
-  outcome,
-  values,
-  city,
-  cityChoices,
-  changes,
-  faults,
-  current,
-  talentId,
-}) {
+function presentRow(
+  { line, outcome, values, city, cityChoices, changes, faults, current, talentId },
+  language,
+) {
   return {
     ...values,
     line,
@@ -38,7 +32,7 @@ function presentRow({
     city: city?.name,
     region: city?.region,
     country: city?.country,
-    cityChoices,
+    cityChoices: cityChoices?.map((choice) => withCountryName(choice, language)),
     changed: outcome === "update" ? Object.keys(changes) : undefined,
     message: faults.join(" ") || undefined,
   };
@@ -97,6 +91,6 @@ export async function importRoster(ctx, bytes, { dryRun, columns, cities }) {
     columns: presentColumns(sheet),
     fieldLabels,
     missingFields: missing,
-    rows: rows.map(presentRow),
+    rows: rows.map((row) => presentRow(row, ctx.language)),
   };
 }

@@ -11,6 +11,7 @@ const MAX_CELL_LENGTH = 4000;
 const MAX_SHORT_CELL_LENGTH = 200;
 const LONG_FIELDS = ["bio", "riderNotes", "genres"];
 const QUOTED_LENGTH = 40;
+const FORMULA_ERROR = /^#(N\/[AD]|[¡¿]?[A-Z]+(\/0)?[!?])$/;
 const FEE_FIELDS = ["feeRange", "feeMin", "feeMax"];
 
 const READERS = {
@@ -73,6 +74,7 @@ export function readAct(row, { hasDecimalCommas, t, ...context }) {
   for (const [field, cell] of Object.entries(cells)) {
     const max = LONG_FIELDS.includes(field) ? MAX_CELL_LENGTH : MAX_SHORT_CELL_LENGTH;
     if (cell.length > max) take(field, { problem: "rosterSheets:cellTooLong" });
+    else if (FORMULA_ERROR.test(cell)) take(field, { problem: "rosterSheets:formulaError" });
   }
   if (faults.size > 0) return { values, faults: [...faults.values()] };
 

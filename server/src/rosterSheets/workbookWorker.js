@@ -1,5 +1,5 @@
 import { parentPort, workerData } from "node:worker_threads";
-import { unzipSync, zipSync } from "fflate";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import readExcelFile from "read-excel-file/node";
 import { isFilled, MAX_COLUMNS, MAX_FILLED_ROWS } from "./limits.js";
 
@@ -13,6 +13,11 @@ const parts = unzipSync(workerData, {
     return unpackedBytes <= MAX_UNPACKED_BYTES;
   },
 });
+
+// The library reads a formula's error as an empty cell. As text, it is reported like a CSV's.
+function errorsAsText(xml) {
+  return strToU8(strFromU8(xml).replaceAll(' t="e"', ' t="str"'));
+}
 
 const toCell = (value) =>
   typeof value === "number"
@@ -33,6 +38,8 @@ function filledRows(data) {
 if (unpackedBytes > MAX_UNPACKED_BYTES) {
   parentPort.postMessage({ isTooLarge: true });
 } else {
+  for (const name of Object.keys(parts).filter((name) => name.startsWith("xl/worksheets/")))
+    parts[name] = errorsAsText(parts[name]);
   // fflate keeps no more than a part's declared size, so the repacked copy cannot exceed the limit.
   const sheets = await readExcelFile(Buffer.from(zipSync(parts, { level: 0 })));
   parentPort.postMessage({ tables: sheets.map(({ data }) => ({ rows: filledRows(data) })) });

@@ -39,7 +39,7 @@ export default function SignInScreen() {
             returnKeyType="go"
             onSubmitEditing={form.submit}
           />
-          {mail ? (
+          {mail !== false ? (
             <TextButton
               inline
               label={t("reset.link")}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useBooking } from "../../hooks/useBooking";
 import { useBookingMenu } from "../../hooks/useBookingMenu";
 import { useFormat } from "../../hooks/useFormat";
+import { useCards, usePayoutAccounts } from "../../hooks/usePaymentMethods";
 import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
 import { findListedRow } from "../../utils/findListedRow";
@@ -40,6 +41,11 @@ export default function BookingScreen() {
   const booking = hasContent(query) ? query.data : null;
 
   const [task, setTask] = useState(requested);
+  // Asked for now, so that the pay sheet and a stuck payout's banner need no second round trip.
+  useCards({
+    enabled: role === "organizer",
+  });
+  usePayoutAccounts(null, { enabled: role !== "organizer" });
   const TaskSheet = booking?.contract && booking.actions.includes(task) && SHEETS[task];
   // Forget an action that is no longer allowed, or its sheet would spring open when it is again.
   if (task && !TaskSheet && query.isFetchedAfterMount && !query.isFetching) setTask(null);

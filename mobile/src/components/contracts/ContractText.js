@@ -10,7 +10,7 @@ export default function ContractText({ booking }) {
   return (
     <>
       <Card>
-        <Row spread>
+        <Row spread wrap>
           <Figure
             variant="hero"
             label={t("terms.fee")}

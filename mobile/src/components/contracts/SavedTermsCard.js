@@ -1,15 +1,14 @@
 import { changedTerms } from "@talent-booking/domain/contracts";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useRecord } from "../../hooks/useRecord";
-import { bookingApi } from "../../services/bookingApi";
+import { useSavedTerms } from "../../hooks/useSavedTerms";
 import { Button, Card, SwitchRow } from "../ui";
 
 export default function SavedTermsCard({ keeps, onKeepsChange }) {
   const { t } = useTranslation("contracts");
   const { setValue } = useFormContext();
   const typed = useWatch();
-  const saved = useRecord(["me", "contractTerms"], bookingApi.savedTerms).data;
+  const saved = useSavedTerms();
   const differences = changedTerms(typed, { ...typed, ...saved });
 
   function restore() {

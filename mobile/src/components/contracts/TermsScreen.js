@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useBooking } from "../../hooks/useBooking";
+import { useSavedTerms } from "../../hooks/useSavedTerms";
+import { useUser } from "../../hooks/useUser";
 import { QueryBoundary, Screen } from "../ui";
 import { hasContent } from "../ui/QueryBoundary";
 import TermsEditor from "./TermsEditor";
@@ -7,6 +9,7 @@ import TermsEditor from "./TermsEditor";
 export default function TermsScreen() {
   const { t } = useTranslation("contracts");
   const query = useBooking();
+  useSavedTerms({ enabled: useUser().role === "organizer" && query.isPending });
   if (hasContent(query)) return <TermsEditor booking={query.data} />;
   return (
     <Screen title={t("editor.title")}>

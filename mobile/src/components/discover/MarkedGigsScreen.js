@@ -4,6 +4,7 @@ import EyeOff from "lucide-react-native/icons/eye-off";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { usePaged } from "../../hooks/usePaged";
+import { useScopeName } from "../../hooks/useScopeName";
 import { useSearcher } from "../../hooks/useSearcher";
 import { discoverApi } from "../../services/discoverApi";
 import { EmptyNotice, PagedList, Screen, SubTabs } from "../ui";
@@ -23,7 +24,7 @@ export default function MarkedGigsScreen() {
   return (
     <Screen
       title={t("marks.title")}
-      subtitle={searcher.act?.stageName ?? t("common:allTalent")}
+      subtitle={useScopeName()}
       top={<SubTabs options={tabs} value={mark} onChange={setMark} />}
       scroll={false}
     >

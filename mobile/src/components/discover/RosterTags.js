@@ -19,6 +19,7 @@ export default function RosterTags({ gig, standings }) {
       {ordered.slice(0, MOST_NAMED).map(({ talentId, stageName, availability, bidStatus }) => (
         <Tag
           key={talentId}
+          lines={1}
           tone={bidStatus ? "violet" : availability === "free" ? "done" : "waiting"}
           label={t(`roster.${bidStatus ?? availability}`, { act: stageName })}
         />

@@ -1,12 +1,7 @@
 import { useGigMark } from "../../hooks/useGigMark";
-import { useRecord } from "../../hooks/useRecord";
-import { discoverApi } from "../../services/discoverApi";
-import { findListedRow } from "../../utils/findListedRow";
+import { useStoredMark } from "../../hooks/useStoredMark";
 import BookmarkButton from "./BookmarkButton";
 
 export default function SaveGigButton({ gig }) {
-  const { data } = useRecord(["gigMark", gig.id], () => discoverApi.markOf(gig.id), {
-    placeholderData: () => findListedRow(["discover"], gig.id),
-  });
-  return <BookmarkButton title={gig.title} {...useGigMark(gig.id, data?.mark ?? null)} />;
+  return <BookmarkButton title={gig.title} {...useGigMark(gig.id, useStoredMark(gig.id))} />;
 }

@@ -65,7 +65,7 @@ export default function ScoreBreakdownCard({ gig, talentId }) {
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 3 },
-  meter: { flex: 4 },
+  name: { minWidth: 100 },
+  meter: { flex: 1 },
   points: { minWidth: 46, textAlign: "right" },
 });

@@ -1,7 +1,7 @@
 import MicVocal from "lucide-react-native/icons/mic-vocal";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "../../hooks/useCommand";
-import { usePaged } from "../../hooks/usePaged";
+import { useSuggestedActs } from "../../hooks/useSuggestedActs";
 import { openScreen } from "../../lib/navigation";
 import { discoverApi } from "../../services/discoverApi";
 import { AppText, EmptyNotice, PagedList } from "../ui";
@@ -9,9 +9,7 @@ import SuggestedActCard from "./SuggestedActCard";
 
 export default function SuggestedActs({ gig }) {
   const { t } = useTranslation("discover");
-  const acts = usePaged(["suggestedActs", gig.id], (cursor) =>
-    discoverApi.suggestedActs(gig.id, { cursor }),
-  );
+  const acts = useSuggestedActs(gig.id);
   const invite = useCommand((talentId) => discoverApi.invite(gig.id, talentId), {
     successMessage: t("suggested.sent"),
   });

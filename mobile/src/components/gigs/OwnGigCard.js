@@ -18,8 +18,8 @@ export default function OwnGigCard({ gig }) {
       facts={eventFacts(format, gig)}
       onPress={() => openScreen(`/gig/${gig.id}`)}
     >
-      <Row spread>
-        <Row wrap gap={6} style={{ flex: 1 }}>
+      <Row spread wrap>
+        <Row wrap gap={6} style={{ flexShrink: 1 }}>
           {pendingCount > 0 || gig.status === "open" ? (
             <Tag
               tone={pendingCount > 0 ? "waiting" : "over"}

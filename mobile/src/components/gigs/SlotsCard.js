@@ -9,7 +9,7 @@ export default function SlotsCard({ gig, onReopen }) {
   const budget = format.moneyRange(gig.budgetMin, gig.budgetMax, gig.currency);
   return (
     <Card testID="slots" gap={10}>
-      <Row spread align="flex-start">
+      <Row spread wrap>
         <Figure label={t("slotsFilled")} value={t("xOfY", { x: gig.slotsFilled, y: gig.slots })} />
         <Figure
           align="flex-end"

@@ -51,6 +51,7 @@ export default function NeedRow({ need }) {
   return (
     <LinkRow
       testID="need"
+      lines={3}
       icon={icon}
       tone={tone}
       title={say("title")}

@@ -26,7 +26,11 @@ export default function NotificationsScreen() {
   return (
     <Screen
       title={t("common:places.notifications")}
-      subtitle={unread > 0 ? t("unread", { number: unread > 99 ? "99+" : unread }) : t("allRead")}
+      subtitle={
+        unread > 0
+          ? t("unread", { number: unread > 99 ? "99+" : unread })
+          : notifications.data && t("allRead")
+      }
       right={
         unread > 0 && (
           <IconButton icon={CheckCheck} label={t("markAll")} onPress={markAllRead.run} />

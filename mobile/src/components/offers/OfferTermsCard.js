@@ -19,7 +19,7 @@ export default function OfferTermsCard({ offer }) {
 
   return (
     <Card>
-      <Row spread align="flex-start">
+      <Row spread wrap align="flex-start">
         <Figure
           variant="hero"
           label={t(`figure.${figure}`)}

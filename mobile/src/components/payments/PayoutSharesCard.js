@@ -1,21 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
 import { openScreen } from "../../lib/navigation";
-import { Column, Divider, Figure, ListCard, Row, StatusPill } from "../ui";
+import SplitFigures from "../statements/SplitFigures";
+import { Column, Divider, ListCard, StatusPill } from "../ui";
 import PayoutPrompt from "./PayoutPrompt";
 
 /** A representative keeps the line of an act that has left, but not its booking or its account. */
 export default function PayoutSharesCard({ payout, isOnRoster }) {
-  const { t } = useTranslation("payments");
   const format = useFormat();
-  const figure = (share, props) => (
-    <Figure
-      variant="amount"
-      label={t(`shares.${share}`)}
-      value={format.money(payout[share], payout.currency)}
-      {...props}
-    />
-  );
   return (
     <Column gap={6}>
       <ListCard
@@ -26,11 +17,7 @@ export default function PayoutSharesCard({ payout, isOnRoster }) {
         onPress={isOnRoster ? () => openScreen(`/booking/${payout.bookingId}`) : undefined}
       >
         <Divider />
-        <Row spread wrap>
-          {figure("gross")}
-          {figure("commission")}
-          {figure("net", { color: "accentText" })}
-        </Row>
+        <SplitFigures split={payout} currency={payout.currency} />
       </ListCard>
       <PayoutPrompt key={payout.id} payout={payout} commissionOnly={!isOnRoster} />
     </Column>

@@ -56,7 +56,7 @@ export default function ActSummaryCard({ act, photoUrl }) {
       {act.currency ? (
         <>
           <Divider />
-          <Row spread align="flex-start">
+          <Row spread wrap align="flex-start">
             <Figure
               variant="amount"
               color="accentText"

@@ -54,5 +54,5 @@ export default function ActShortcutsCard({ talentId, onOpenTab }) {
 
 const styles = StyleSheet.create({
   card: { padding: space.sm },
-  shortcut: { width: "33.33%", alignItems: "center", gap: 6, paddingVertical: 10 },
+  shortcut: { minWidth: "33%", flexGrow: 1, alignItems: "center", gap: 6, paddingVertical: 10 },
 });

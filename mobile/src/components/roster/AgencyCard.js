@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
-import { Avatar, Divider, Figure, ListCard } from "../ui";
+import { AppText, Avatar, Divider, ListCard } from "../ui";
 import RateExample from "./RateExample";
 
 /** An agency and its rate, as an act sees them. */
@@ -12,9 +12,7 @@ export default function AgencyCard({ agencyName, representativeName, commissionP
       title={agencyName}
       subtitle={representativeName}
       left={<Avatar name={agencyName} />}
-      right={
-        <Figure align="flex-end" label={t("commission")} value={format.percent(commissionPct)} />
-      }
+      right={<AppText variant="figure">{format.percent(commissionPct)}</AppText>}
     >
       <Divider />
       <RateExample commissionPct={commissionPct} currency={currency} label={t("rate.youKeep")} />

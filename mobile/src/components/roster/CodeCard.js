@@ -1,6 +1,4 @@
 import { createURL } from "expo-linking";
-import Copy from "lucide-react-native/icons/copy";
-import Share2 from "lucide-react-native/icons/share-2";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { radii } from "../../constants/tokens";
@@ -41,14 +39,12 @@ export default function CodeCard({ link }) {
           grow
           compact
           variant="outline"
-          icon={Copy}
           label={t("code.copyLink")}
           onPress={() => copyText(serverUrl(path), t("code.linkCopied"))}
         />
         <Button
           grow
           compact
-          icon={Share2}
           label={t("code.share")}
           onPress={() => shareLink(lines.filter(Boolean).join("\n"))}
         />

@@ -1,6 +1,7 @@
 import Handshake from "lucide-react-native/icons/handshake";
 import { useTranslation } from "react-i18next";
 import { useActActivity } from "../../hooks/useActActivity";
+import { useActingFor } from "../../hooks/useActingFor";
 import { useEndLink } from "../../hooks/useEndLink";
 import { usePayoutAccounts } from "../../hooks/usePaymentMethods";
 import { useRecord } from "../../hooks/useRecord";
@@ -39,6 +40,7 @@ export default function RepresentationScreen() {
   const activity = useActActivity(talentId);
   // Asked for now, so that its card does not wait for a second round trip.
   usePayoutAccounts(talentId);
+  useActingFor();
 
   return (
     <Screen refreshable title={t("common:places.representation")}>

@@ -36,7 +36,7 @@ export default function AccountCard() {
           action={{ label: t("verify.open"), onPress: () => setSheet("verify") }}
         />
       ) : null}
-      {mail ? null : <AppText variant="caption">{t("mailOff")}</AppText>}
+      {mail === false ? <AppText variant="caption">{t("mailOff")}</AppText> : null}
       {sheet === "names" ? <NamesSheet onClose={close} /> : null}
       {sheet === "verify" ? <VerifyAddressSheet onClose={close} /> : null}
     </Card>

@@ -1,5 +1,6 @@
 import { Text } from "react-native";
 import { colors, tones, typography } from "../../constants/tokens";
+import { textBox } from "../../lib/platformStyles";
 
 /** `color` names one of the tokens' colours or tones. */
 export default function AppText({ variant = "body", color, center, style, ...props }) {
@@ -8,6 +9,7 @@ export default function AppText({ variant = "body", color, center, style, ...pro
       maxFontSizeMultiplier={2}
       style={[
         typography[variant],
+        textBox,
         color && { color: colors[color] ?? tones[color].text },
         center && { textAlign: "center" },
         style,

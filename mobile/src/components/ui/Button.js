@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colors, radii, sizes, space } from "../../constants/tokens";
+import { colors, PILL_TEXT_SCALE, radii, sizes, space } from "../../constants/tokens";
 import { feelCommitment } from "../../lib/haptics";
 import AppText from "./AppText";
 import Spinner from "./Spinner";
@@ -45,8 +45,17 @@ export default function Button({
       ]}
       {...props}
     >
-      {busy ? <Spinner size={16} color={ink} /> : Icon && <Icon size={16} color={ink} />}
-      <AppText variant="button" center style={[styles.label, { color: ink }]}>
+      {busy ? (
+        <Spinner size={16} color={ink} />
+      ) : (
+        Icon && <Icon size={16} color={ink} style={styles.icon} />
+      )}
+      <AppText
+        variant="button"
+        maxFontSizeMultiplier={PILL_TEXT_SCALE}
+        center
+        style={[styles.label, { color: ink }]}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -66,6 +75,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   compact: { minHeight: sizes.target, paddingHorizontal: space.md },
-  grow: { flex: 1 },
+  grow: { flex: 1, paddingHorizontal: space.sm },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 });

@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accentText, backgroundColor: colors.accentText },
-  label: { fontFamily: fonts.bold, flexShrink: 1 },
+  label: { fontFamily: fonts.bold, flexShrink: 1, maxWidth: 250 },
 });

@@ -23,7 +23,7 @@ export default function ConfirmDialog({
       contentContainerStyle={styles.frame}
     >
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.text}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.text}>
           <AppText variant="title" role="heading" aria-level={2}>
             {title}
           </AppText>

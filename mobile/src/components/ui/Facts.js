@@ -10,7 +10,7 @@ export default function Facts({ items, style }) {
       {items
         .filter((item) => item?.text)
         .map(({ icon: Icon, text }, index) => (
-          <Row key={index} gap={space.xs} style={styles.shrink}>
+          <Row key={index} gap={space.xs} align="flex-start" style={styles.shrink}>
             <Icon size={sizes.fact} color={colors.body} style={styles.icon} />
             <AppText variant="fact" style={styles.shrink}>
               {text}
@@ -23,5 +23,5 @@ export default function Facts({ items, style }) {
 
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
-  icon: { flexShrink: 0 },
+  icon: { flexShrink: 0, marginTop: 2 },
 });

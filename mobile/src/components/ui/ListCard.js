@@ -27,11 +27,10 @@ export default function ListCard({
       <Body onPress={onPress} style={styles.body}>
         <Row gap={space.md} style={corner && styles.besideCorner}>
           {left}
-          <TitleBlock title={title} subtitle={subtitle} />
-          {right}
+          <TitleBlock title={title} subtitle={subtitle} right={right} />
         </Row>
         {facts.length > 0 || amount ? (
-          <Row>
+          <Row wrap rowGap={space.xs}>
             <Facts items={facts} style={styles.facts} />
             <AppText variant="strong" color="accentText">
               {amount}
@@ -49,7 +48,7 @@ export default function ListCard({
 const styles = StyleSheet.create({
   card: { padding: 0 },
   body: { padding: space.lg, gap: 10 },
-  facts: { flex: 1 },
+  facts: { flexGrow: 1, flexBasis: 140 },
   besideCorner: { paddingRight: 28 },
   corner: { position: "absolute", top: space.lg, right: space.xs },
   actions: { paddingHorizontal: space.lg, paddingBottom: space.lg, marginTop: -space.xs },

@@ -4,7 +4,7 @@ import Row from "./Row";
 
 export default function SectionLabel({ label, right, style }) {
   return (
-    <Row spread style={style}>
+    <Row spread wrap style={style}>
       <AppText variant="label" role="heading" aria-level={2} style={styles.label}>
         {label}
       </AppText>

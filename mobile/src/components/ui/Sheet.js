@@ -8,7 +8,6 @@ import { colors, radii, sizes, space } from "../../constants/tokens";
 import { askToDiscard } from "../../lib/askToDiscard";
 import { noFocusRing } from "../../lib/platformStyles";
 import AppText from "./AppText";
-import Column from "./Column";
 import IconButton from "./IconButton";
 import OverlayHost from "./OverlayHost";
 import Row from "./Row";
@@ -57,19 +56,25 @@ export default function Sheet({
               onPullDown={close}
               style={[styles.panel, { paddingBottom: bottom + space.lg }]}
               heading={
-                <Row align="flex-start" style={styles.heading}>
-                  <Column gap={space.xs} grow>
-                    <AppText variant="title" role="heading" aria-level={2} numberOfLines={2}>
-                      {title}
-                    </AppText>
-                    {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
-                  </Column>
+                <Row align="flex-start" style={[styles.heading, subtitle && styles.aboveSubtitle]}>
+                  <AppText
+                    variant="title"
+                    role="heading"
+                    aria-level={2}
+                    numberOfLines={2}
+                    style={styles.title}
+                  >
+                    {title}
+                  </AppText>
                   <IconButton icon={X} label={t("close")} onPress={close} style={styles.close} />
                 </Row>
               }
             >
-              <ScrollView keyboardShouldPersistTaps="handled">
-                <View style={styles.content}>{children}</View>
+              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+                <View style={styles.content}>
+                  {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+                  {children}
+                </View>
               </ScrollView>
               {footer ? <Row style={styles.footer}>{footer}</Row> : null}
             </SheetPanel>
@@ -93,6 +98,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   heading: { paddingHorizontal: 20, paddingBottom: space.md },
+  aboveSubtitle: { paddingBottom: space.xs },
+  title: { flex: 1 },
   close: { margin: -10 },
   content: { gap: space.md, paddingHorizontal: 20, paddingBottom: space.xs },
   footer: { paddingHorizontal: 20, paddingTop: space.md },

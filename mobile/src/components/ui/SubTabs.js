@@ -1,41 +1,50 @@
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { colors, space } from "../../constants/tokens";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
 export default function SubTabs({ options, value, onChange }) {
   return (
-    <View role="tablist" style={styles.bar}>
-      {options.map((option) => {
-        const selected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={selected}
-            onPress={() => onChange(option.value)}
-            style={[styles.tab, selected && styles.selected]}
-          >
-            <AppText variant="label" color={selected ? "accentText" : "muted"} center>
-              {option.count ? `${option.label} ${option.count}` : option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.fill}
+    >
+      <View role="tablist" style={[styles.fill, styles.tabs]}>
+        {options.map((option) => {
+          const selected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => onChange(option.value)}
+              style={[styles.tab, selected && styles.selected]}
+            >
+              <AppText variant="label" color={selected ? "accentText" : "muted"} center>
+                {option.count ? `${option.label} ${option.count}` : option.label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  tabs: { flexDirection: "row" },
   bar: {
-    flexDirection: "row",
+    flexGrow: 0,
+    flexShrink: 0,
     borderBottomWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     minHeight: 45,
     justifyContent: "center",
     paddingHorizontal: space.sm,

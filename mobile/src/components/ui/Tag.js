@@ -1,12 +1,19 @@
 import { StyleSheet, View } from "react-native";
-import { radii, tones } from "../../constants/tokens";
+import { PILL_TEXT_SCALE, radii, tones } from "../../constants/tokens";
 import AppText from "./AppText";
 
-export default function Tag({ label, tone = "over", style }) {
+export default function Tag({ label, tone = "over", lines, style }) {
   const { fill, border } = tones[tone];
   return (
     <View style={[styles.tag, { backgroundColor: fill, borderColor: border }, style]}>
-      <AppText variant="tag" color={tone} center>
+      <AppText
+        variant="tag"
+        maxFontSizeMultiplier={PILL_TEXT_SCALE}
+        color={tone}
+        center
+        numberOfLines={lines}
+        ellipsizeMode="middle"
+      >
         {label}
       </AppText>
     </View>

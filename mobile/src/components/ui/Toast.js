@@ -4,7 +4,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, shadows, sizes, space, tones } from "../../constants/tokens";
-import { currentToast } from "../../lib/overlays";
+import { hideToast } from "../../lib/overlays";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
@@ -15,7 +15,7 @@ export default function Toast({ message, detail, tone, onPress }) {
   const Icon = TONE_ICONS[tone] ?? CircleAlert;
   const Pill = onPress ? Touchable : View;
   const open = () => {
-    currentToast.set(null);
+    hideToast();
     onPress();
   };
   return (

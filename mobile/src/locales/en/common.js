@@ -66,7 +66,6 @@ export default {
     action: "Sign out",
   },
   fields: {
-    about: "About {{distance}}.",
     categories: "Categories",
     category: "Category",
     choose: "Choose…",

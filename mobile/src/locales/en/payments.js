@@ -16,7 +16,6 @@ export default {
   noPayoutsHint: "A payout follows each performance. Keep an account ready under Accounts.",
   statements: "Statements",
   statementsHint: "Gross, commission and net for each act",
-  shares: { gross: "Gross", commission: "Commission", net: "Net" },
   lines: {
     fee: "Performance fee",
     partOfFee: "Part of the fee awarded",

@@ -1,6 +1,6 @@
 export default {
   booking: "Reserva",
-  overlap: "Coincide con otra reserva",
+  overlap: "Coincide con una reserva",
   groups: { upcoming: "Próximas", awaiting: "Pendientes", past: "Pasadas" },
   list: {
     search: "Buscar reservas",

@@ -66,7 +66,6 @@ export default {
     action: "Cerrar sesión",
   },
   fields: {
-    about: "Aprox. {{distance}}.",
     categories: "Categorías",
     category: "Categoría",
     choose: "Elegir…",
@@ -87,7 +86,7 @@ export default {
     show: "Mostrar lo escrito",
     noCity: "No hay ninguna ciudad con ese nombre. Prueba con la más cercana.",
     searchCity: "Busca una ciudad",
-    radius: "Radio de desplazamiento",
+    radius: "Radio de viaje",
   },
   calendar: { previous: "Mes anterior", next: "Mes siguiente", weekdays: "D L M X J V S" },
   time: {

@@ -30,7 +30,7 @@ export default {
   },
   act: {
     stageName: "Nombre artístico",
-    homeCity: "Ciudad de origen",
+    homeCity: "Ciudad base",
     radiusHint: "Los eventos más lejanos se ocultan.",
   },
   firstAct: {

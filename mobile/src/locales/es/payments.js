@@ -14,9 +14,8 @@ export default {
   noInvoicesHint: "Firma el contrato de una reserva: la factura se emite con las dos firmas.",
   noPayouts: "Aún no hay cobros",
   noPayoutsHint: "Se cobra después de cada actuación. Ten una cuenta lista en Cuentas.",
-  statements: "Liquidaciones",
+  statements: "Extractos",
   statementsHint: "Bruto, comisión y neto de cada artista",
-  shares: { gross: "Bruto", commission: "Comisión", net: "Neto" },
   lines: {
     fee: "Caché",
     partOfFee: "Parte del caché concedida",

@@ -104,7 +104,7 @@ export default {
     saved: "Comisión guardada",
     exampleFee: "Con un caché de",
     actKeeps: "{{name}} recibe",
-    youKeep: "Tú recibes",
+    youKeep: "Recibes",
   },
   claim: {
     label: "Entregar el perfil",

@@ -8,7 +8,7 @@ export default {
   whatItReads: "Qué se lee",
   required: "Cada artista necesita nombre, categoría y ciudad.",
   optional:
-    "También se leen país, radio de viaje, tarifas, moneda, comisión, géneros, duración, biografía y rider, si los tienes.",
+    "También se leen país, radio de viaje, cachés, moneda, comisión, géneros, duración, biografía y rider, si los tienes.",
   again: "Al importar de nuevo se actualiza el artista gestionado con el mismo nombre.",
   template: {
     title: "Descargar la plantilla",

@@ -1,7 +1,7 @@
 export default {
   gig: {
     open: "Abierto",
-    closed: "Propuestas cerradas",
+    closed: "Plazo cerrado",
     filled: "Completo",
     cancelled: "Cancelado",
   },

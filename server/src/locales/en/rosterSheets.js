@@ -35,6 +35,7 @@ export default {
     unknownCity: "No such city was found. Check the spelling and the country.",
     whichCity: "Which {{name}}? Choose one, or add its state or region.",
     ambiguousRate: "This can be read two ways. Write {{large}}% or {{small}}%.",
+    formulaError: "This is a formula's error. Fix the formula, or clear the cell.",
     cellTooLong: "This is too long.",
     extraCells:
       "This row has more cells than the header. Put quotes around any value that contains the separator.",

@@ -37,6 +37,7 @@ export default {
     unknownCity: "No se encontró esa ciudad. Revisa la ortografía y el país.",
     whichCity: "¿Qué {{name}}? Elige una, o añade su estado o región.",
     ambiguousRate: "Se puede leer de dos maneras. Escribe {{large}}% o {{small}}%.",
+    formulaError: "Es el error de una fórmula. Corrígela o vacía la celda.",
     cellTooLong: "Es demasiado largo.",
     extraCells:
       "Esta fila tiene más celdas que la cabecera. Pon entre comillas los valores que contengan el separador.",

@@ -22,7 +22,7 @@ export default {
       "Una retención mantiene el dinero en depósito hasta que soporte la resuelva. Ambas partes ven el motivo.",
     hold: "Retener",
     resolveHelp:
-      "Concede al artista cualquier parte de la tarifa de {{fee}}. El resto se reembolsa, y conceder 0 cancela la reserva. Ambas partes ven el motivo.",
+      "Concede al artista cualquier parte del caché de {{fee}}. El resto se reembolsa, y conceder 0 cancela la reserva. Ambas partes ven el motivo.",
     resolve: "Ver el reparto",
     confirm: "Resolver y mover el dinero",
     settlement: "Liquidación",

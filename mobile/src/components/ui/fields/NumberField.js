@@ -6,7 +6,7 @@ import PillInput from "./PillInput";
 
 const affix = (text) =>
   text ? (
-    <AppText variant="value" color="muted">
+    <AppText variant="value" color="muted" style={{ flexShrink: 1 }}>
       {text}
     </AppText>
   ) : null;

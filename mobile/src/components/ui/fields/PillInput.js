@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { colors, sizes, space } from "../../../constants/tokens";
-import { noFocusRing } from "../../../lib/platformStyles";
+import { growWithText, noFocusRing } from "../../../lib/platformStyles";
 import { pillStyles } from "./pillStyles";
 
 export default function PillInput({
@@ -46,7 +46,17 @@ export default function PillInput({
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: sizes.control - 2, paddingHorizontal: 0, paddingVertical: space.sm },
-  multiline: { minHeight: 92, paddingVertical: space.md, textAlignVertical: "top" },
+  input: {
+    minWidth: 56,
+    minHeight: sizes.control - 2,
+    paddingHorizontal: 0,
+    paddingVertical: space.sm,
+  },
+  multiline: {
+    minHeight: 92,
+    paddingVertical: space.md,
+    textAlignVertical: "top",
+    ...growWithText,
+  },
   besideButton: { paddingRight: 2 },
 });

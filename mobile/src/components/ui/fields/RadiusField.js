@@ -1,20 +1,29 @@
-import { useWatch } from "react-hook-form";
+import { MAX_RADIUS_KM } from "@talent-booking/domain/geo";
+import { parseWholeNumber } from "@talent-booking/domain/typedNumbers";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../hooks/useFormat";
 import NumberField from "./NumberField";
 
-export default function RadiusField({ name = "travelRadiusKm", hint, ...props }) {
+/** Holds kilometres, and is typed in the region's own unit. */
+export default function RadiusField({ name = "travelRadiusKm", ...props }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const km = useWatch({ name });
-  const inMiles =
-    format.usesMiles && km > 0 && t("fields.about", { distance: format.distance(km) });
+  const { distanceUnit: unit } = useFormat();
+  const max = Math.floor(MAX_RADIUS_KM / unit.km);
+
+  function parse(text) {
+    const typed = parseWholeNumber(text);
+    if (typed.problem) return typed;
+    if (typed.value > max) return { problem: "atMost", values: { max } };
+    return { value: Math.round(typed.value * unit.km) };
+  }
+
   return (
     <NumberField
       name={name}
       label={t("fields.radius")}
-      unit="km"
-      hint={[inMiles, hint].filter(Boolean).join(" ")}
+      unit={unit.name}
+      parse={parse}
+      print={(km) => String(Math.round(km / unit.km))}
       {...props}
     />
   );

@@ -1,0 +1,1 @@
+export const textScale = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
