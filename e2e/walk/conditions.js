@@ -9,7 +9,7 @@ const DESKTOP = { width: 1280, height: 800 };
  * The tests walk those that are `always` on, and `npm run walk` all of them.
  */
 export const CONDITIONS = {
-  "small-es": { viewport: SMALL, language: "es", names: LONG_NAMES, always: true },
+  "small-es": { viewport: SMALL, language: "es", names: LONG_NAMES },
   "small-en": { viewport: SMALL, language: "en", names: LONG_NAMES },
   "phone-es": { viewport: PHONE, language: "es", names: USUAL_NAMES },
   "phone-en": { viewport: PHONE, language: "en", names: USUAL_NAMES },
@@ -17,7 +17,7 @@ export const CONDITIONS = {
   "desktop-en": { viewport: DESKTOP, language: "en", names: LONG_NAMES },
   "large-text": { viewport: PHONE, language: "en", names: USUAL_NAMES, hasLargeText: true },
   empty: { viewport: SMALL, language: "es", always: true },
-  slow: { viewport: PHONE, language: "en", names: USUAL_NAMES, server: "slow", always: true },
+  slow: { viewport: PHONE, language: "en", names: USUAL_NAMES, server: "slow" },
   failing: { viewport: SMALL, language: "es", names: USUAL_NAMES, server: "failing" },
   offline: { viewport: PHONE, language: "en", names: USUAL_NAMES, server: "offline" },
 };
