@@ -1,5 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
 import { readDevicePosition } from "../lib/devicePosition";
 
 // To about 100 metres: enough to rank by, and no more than that leaves the device.
@@ -13,8 +13,8 @@ const originAt = (position) =>
  * the search is "near me", the position is renewed on each visit, without ever asking again.
  */
 export function useNearMe({ origin, setOrigin }) {
-  const isFollowing = useIsFocused() && Boolean(origin?.isDevice);
-  useEffect(() => {
+  const isFollowing = Boolean(origin?.isDevice);
+  const renew = useCallback(() => {
     if (!isFollowing) return undefined;
     let isWanted = true;
     readDevicePosition({ ask: false }).then((position) => {
@@ -24,6 +24,7 @@ export function useNearMe({ origin, setOrigin }) {
       isWanted = false;
     };
   }, [isFollowing, setOrigin]);
+  useFocusEffect(renew);
 
   return async () => {
     const position = await readDevicePosition();

@@ -1,6 +1,6 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
+import { useWhileInFront } from "./useWhileInFront";
 
 /** A cursor-paged list. `loadPage(cursor)` resolves to `{ items, nextCursor }`. */
 export function usePaged(queryKey, loadPage, options) {
@@ -9,10 +9,9 @@ export function usePaged(queryKey, loadPage, options) {
     queryFn: ({ pageParam }) => loadPage(pageParam ?? undefined),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    subscribed: useIsFocused(),
     // A refresh that changes nothing must not draw every row again.
     notifyOnChangeProps: ["data", "error", "isPaused", "isFetchingNextPage"],
-    ...options,
+    ...useWhileInFront(options),
   });
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);

@@ -1,7 +1,6 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
+import { useWhileInFront } from "./useWhileInFront";
 
-/** A query that follows the server only while its screen is in front. */
 export function useRecord(queryKey, load, options) {
-  return useQuery({ queryKey, queryFn: () => load(), subscribed: useIsFocused(), ...options });
+  return useQuery({ queryKey, queryFn: () => load(), ...useWhileInFront(options) });
 }

@@ -25,6 +25,15 @@ export async function refreshQueries() {
   await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
 }
 
+/** For a navigator's `screenListeners`: a screen that comes to the front catches up. */
+export const catchUpOnFocus = {
+  focus: () =>
+    queryClient.refetchQueries(
+      { type: "active", predicate: (query) => query.isStaleByTime(query.options.staleTime) },
+      { cancelRefetch: false },
+    ),
+};
+
 let refreshTimer = null;
 
 /** For events, which come in bursts. */

@@ -31,6 +31,8 @@ export function createFormatters({ language, region, deviceZone, t }) {
     usesMiles,
     distanceUnit,
     number: (value) => numbers.format(value),
+    /** A plain number's text with the reader's decimal mark, unless it would pass for thousands. */
+    typable: (text) => text.replace(/\.(?=\d{1,2}$)/, numbers.format(0.5)[1]),
     percent: (value) => `${numbers.format(value)}%`,
     money: (amount, currency) => formatMoney(amount, currency, locale),
     moneyRange: (min, max, currency) => formatMoneyRange(min, max, currency, locale),

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { colors, sizes, space } from "../../constants/tokens";
 import { useActingFor } from "../../hooks/useActingFor";
+import { useBookings } from "../../hooks/useBookings";
 import { useDebounced } from "../../hooks/useDebounced";
 import { useHome } from "../../hooks/useHome";
 import { useScopeName } from "../../hooks/useScopeName";
@@ -28,6 +29,10 @@ export default function BookingsScreen() {
   const firstWithBookings = GROUPS.find((name) => counts?.[name] > 0) ?? GROUPS[0];
   const chosenGroup = GROUPS.includes(tab) ? tab : firstWithBookings;
   const group = q || inCalendar ? undefined : chosenGroup;
+  // Until the counts come, any group may turn out to be the one to show.
+  const isUndecided = { enabled: !counts && !tab };
+  useBookings({ talentId, group: "awaiting", q: "" }, isUndecided);
+  useBookings({ talentId, group: "past", q: "" }, isUndecided);
   const Bookings = inCalendar ? BookingCalendar : BookingList;
 
   const controls = (

@@ -38,7 +38,7 @@ export default function MessageList({ query, messages, below, empty, ref }) {
       tabIndex={0}
       data={messages}
       initialNumToRender={14}
-      windowSize={3}
+      windowSize={2}
       renderItem={({ item, index }) => <MessageRow message={item} previous={messages[index + 1]} />}
       ListHeaderComponent={
         <>

@@ -4,6 +4,7 @@ import { useChatSync } from "../../hooks/useChatSync";
 import { useLiveUpdates } from "../../hooks/useLiveUpdates";
 import { usePushNotifications } from "../../hooks/usePushNotifications";
 import { useResumeLink } from "../../hooks/useResumeLink";
+import { catchUpOnFocus } from "../../lib/queryClient";
 
 export default function SignedInLayout() {
   useAccountSync();
@@ -12,7 +13,7 @@ export default function SignedInLayout() {
   useChatSync();
   useResumeLink();
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenListeners={catchUpOnFocus} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(drawer)" />
     </Stack>
   );

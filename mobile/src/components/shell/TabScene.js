@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -10,11 +10,12 @@ const SWIPE_DISTANCE = 60;
 /** A sideways swipe moves to the next tab. The left edge is left to the drawer. */
 export default function TabScene({ children }) {
   const navigation = useNavigation();
+  const route = useRoute();
   const isFocused = useIsFocused();
   // Until a tab has changed its state, the router guesses its address, and guesses wrong.
   useEffect(() => {
-    if (isFocused) navigation.setParams({});
-  }, [isFocused, navigation]);
+    if (isFocused && !route.params) navigation.setParams({});
+  }, [isFocused, route.params, navigation]);
 
   const swipe = Gesture.Pan()
     .runOnJS(true)

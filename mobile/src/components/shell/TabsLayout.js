@@ -2,6 +2,7 @@ import { Tabs } from "expo-router";
 import { useReducedMotion } from "react-native-reanimated";
 import { TABS_BY_ROLE, TAB_ICONS } from "../../constants/destinations";
 import { useUser } from "../../hooks/useUser";
+import { catchUpOnFocus } from "../../lib/queryClient";
 import TabBar from "./TabBar";
 import TabScene from "./TabScene";
 
@@ -10,6 +11,7 @@ export default function TabsLayout() {
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
+      screenListeners={catchUpOnFocus}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false, animation: useReducedMotion() ? "none" : "shift" }}
     >

@@ -1,4 +1,5 @@
 import { parseWholeNumber } from "@talent-booking/domain/typedNumbers";
+import { useFormat } from "../../../hooks/useFormat";
 import { useTypedValue } from "../../../hooks/useTypedValue";
 import AppText from "../AppText";
 import FieldFrame from "./FieldFrame";
@@ -23,11 +24,12 @@ export default function NumberField({
   print = String,
   ...props
 }) {
+  const format = useFormat();
   const { typed, enter, field, error } = useTypedValue({
     name,
     unit: prefix,
     parse: (text) => (text.trim() ? parse(text) : { value: null }),
-    print: (value) => (value == null ? "" : print(value)),
+    print: (value) => (value == null ? "" : format.typable(print(value))),
   });
   return (
     <FieldFrame label={label} hint={hint} error={error} grow={grow}>
