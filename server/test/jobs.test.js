@@ -3,7 +3,7 @@ import { after, test } from "node:test";
 import { DAY, HOUR } from "@talent-booking/domain/time";
 import { movableClock } from "../src/platform/clock.js";
 import { transact } from "../src/platform/context.js";
-import { createJobRunner, schedule } from "../src/platform/jobs.js";
+import { bulk, createJobRunner, schedule } from "../src/platform/jobs.js";
 import { openTestDatabase } from "./support/database.js";
 
 const database = await openTestDatabase();
@@ -58,6 +58,28 @@ test("a job scheduled again while it runs is not lost, and one from a failed tra
   );
   await runner.runDue();
   assert.deepEqual(ran, ["a", "a"]);
+});
+
+test("bulk jobs take turns, and a later job does not wait for them", async () => {
+  const events = [];
+  let announcePaid;
+  const paid = new Promise((resolve) => (announcePaid = resolve));
+  const runner = createJobRunner(ctx, {
+    alert: bulk(async () => {
+      events.push("start");
+      await paid;
+      events.push("end");
+    }),
+    pay: () => announcePaid(),
+  });
+  const alerts = Array.from({ length: 20 }, (_, id) => ({ kind: "alert", subjectId: String(id) }));
+  await schedule(ctx, ...alerts, { kind: "pay", subjectId: "a", runAt: inAnHour() });
+  clock.advance(HOUR);
+  await runner.runDue();
+  assert.deepEqual(
+    events,
+    alerts.flatMap(() => ["start", "end"]),
+  );
 });
 
 test("a started runner picks up a due job by itself", async (t) => {

@@ -1,3 +1,4 @@
+import { bulk } from "../platform/jobs.js";
 import { sendMatchAlerts } from "./alerts.js";
 
-export default { "discover.alerts": sendMatchAlerts };
+export default { "discover.alerts": bulk(sendMatchAlerts) };

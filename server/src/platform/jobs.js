@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, sql } from "drizzle-orm";
+import { and, eq, inArray, lte, not, sql } from "drizzle-orm";
 import { newId } from "./columns.js";
 import { afterCommit } from "./context.js";
 import { insertAll, statement } from "./statements.js";
@@ -7,6 +7,7 @@ import { jobs } from "./tables.js";
 const POLL_MS = 500;
 const LEASE_MS = 5000;
 const MAX_RUNNING = 8;
+const MAX_RUNNING_BULK = 1;
 const MAX_BACKOFF_MS = 10 * 60_000;
 
 const upsertJobs = insertAll(jobs, (insert) =>
@@ -16,18 +17,22 @@ const upsertJobs = insertAll(jobs, (insert) =>
   }),
 );
 
-const claimDue = statement(({ db, clock }, { lease, until, room }) => {
-  const due = db
-    .select({ kind: jobs.kind, subjectId: jobs.subjectId })
-    .from(jobs)
-    .where(lte(jobs.runAt, clock.now()))
-    .orderBy(jobs.runAt)
-    .limit(room)
-    .for("update", { skipLocked: true });
+const claimDue = statement(({ db, clock }, { lease, until, room, bulkRoom, bulkKinds }) => {
+  const isBulk = sql`${jobs.kind} = any(string_to_array(${bulkKinds}, ' '))`;
+  const due = (condition, limit) =>
+    db
+      .select({ kind: jobs.kind, subjectId: jobs.subjectId })
+      .from(jobs)
+      .where(and(lte(jobs.runAt, clock.now()), condition))
+      .orderBy(jobs.runAt)
+      .limit(limit)
+      .for("update", { skipLocked: true });
+  const claimed = sql`select * from ${due(not(isBulk), room)} usual
+    union all select * from ${due(isBulk, bulkRoom)} bulk`;
   return db
     .update(jobs)
     .set({ lease, runAt: until })
-    .where(sql`(${jobs.kind}, ${jobs.subjectId}) in ${due}`)
+    .where(sql`(${jobs.kind}, ${jobs.subjectId}) in (${claimed})`)
     .returning();
 });
 
@@ -52,6 +57,9 @@ export async function schedule(ctx, ...wanted) {
   if (rows.some(({ runAt }) => runAt <= now)) afterCommit(ctx, ctx.wakeJobs);
 }
 
+/** Marks a handler that works for many users. These take turns, and hold up no request or payout. */
+export const bulk = (handler) => Object.assign((...call) => handler(...call), { isBulk: true });
+
 /**
  * Runs due jobs, sharing them with other processes through short leases. A job runs at least once,
  * so a handler `(ctx, subjectId)` checks the state again. It may return the Date to run next.
@@ -62,6 +70,7 @@ export function createJobRunner(ctx, handlers) {
   let polling;
   let pollAgain = false;
 
+  const bulkKinds = Object.keys(handlers).filter((kind) => handlers[kind].isBulk);
   const later = (milliseconds) => new Date(+ctx.clock.now() + milliseconds);
 
   async function run(job) {
@@ -88,8 +97,14 @@ export function createJobRunner(ctx, handlers) {
         .set({ runAt: later(LEASE_MS) })
         .where(and(lte(jobs.runAt, later(LEASE_MS / 2)), inArray(jobs.lease, leases)));
     }
-    if (running.size >= MAX_RUNNING) return;
-    const claim = { lease: newId(), until: later(LEASE_MS), room: MAX_RUNNING - running.size };
+    const runningBulk = [...running.keys()].filter(({ kind }) => bulkKinds.includes(kind)).length;
+    const claim = {
+      lease: newId(),
+      until: later(LEASE_MS),
+      room: MAX_RUNNING - (running.size - runningBulk),
+      bulkRoom: MAX_RUNNING_BULK - runningBulk,
+      bulkKinds: bulkKinds.join(" "),
+    };
     for (const job of await claimDue(ctx, claim)) {
       const finished = run(job)
         .catch(logFault)
