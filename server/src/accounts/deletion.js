@@ -14,6 +14,8 @@ import { identities, mailedCodes, users } from "./tables.js";
 // Long enough for whatever was under way to finish, and far inside the promised 30 days.
 const ERASE_AFTER = DAY;
 
+let features;
+
 /**
  * A feature that holds users' data has a `leaving.js` with any of three steps, each given
  * `(ctx, { userId, role, talentIds })`: `obstacle` names what forbids leaving, `close` ends what
@@ -21,7 +23,7 @@ const ERASE_AFTER = DAY;
  */
 async function runStep(ctx, step, leaver) {
   const results = [];
-  for (const [, feature] of await loadFromFeatures("leaving.js")) {
+  for (const [, feature] of await (features ??= loadFromFeatures("leaving.js"))) {
     results.push(await feature[step]?.(ctx, leaver));
   }
   return results;

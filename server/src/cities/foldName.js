@@ -12,17 +12,20 @@ const PLAIN_LETTERS = {
   ς: "σ",
 };
 
-export const foldCharacter = (character) =>
-  character
-    .replace(/['`´‘’ʻʼ]/, "")
+export const foldLetters = (letters) =>
+  letters
+    .replace(/['`´‘’ʻʼ]/g, "")
     .normalize("NFKD")
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, "")
-    .replace(/./gsu, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/[^ -~]/gu, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/[^\p{L}\p{M}\p{N}]/gu, " ");
 
-/** Lower case, without accents or punctuation: "Saint-Étienne" becomes "saint etienne". */
+/**
+ * Lower case, without accents or punctuation: "Saint-Étienne" becomes "saint etienne". Beyond ASCII
+ * it goes letter by letter, as the index does, since normalising a whole word reorders its marks.
+ */
 export const foldName = (text) =>
-  (/^[a-z ]*$/i.test(text) ? text.toLowerCase() : Array.from(text, foldCharacter).join(""))
+  (/^[ -~]*$/.test(text) ? foldLetters(text) : Array.from(text, foldLetters).join(""))
     .replace(/ +/g, " ")
     .trim();

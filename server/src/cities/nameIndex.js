@@ -1,5 +1,5 @@
 import { COLUMN, visitCells } from "./cityTable.js";
-import { foldCharacter } from "./foldName.js";
+import { foldLetters } from "./foldName.js";
 
 // An index is a list of blocks per first byte, holding "\n", a folded name, "\t" and three bytes of rank,
 // over and over in order of rank. A search is then indexOf. It is built on bytes because a million
@@ -18,7 +18,7 @@ function foldedCharacterAt(bytes, at, length) {
   for (let offset = 0; offset < length; offset++) encoding = (encoding << 8) | bytes[at + offset];
   let folded = foldedByEncoding.get(encoding);
   if (!folded) {
-    folded = [...Buffer.from(foldCharacter(bytes.toString("utf8", at, at + length)))];
+    folded = [...Buffer.from(foldLetters(bytes.toString("utf8", at, at + length)))];
     foldedByEncoding.set(encoding, folded);
   }
   return folded;

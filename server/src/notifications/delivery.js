@@ -1,15 +1,15 @@
 import { sql } from "drizzle-orm";
-import { statement } from "../platform/statements.js";
+import { firstRow } from "../platform/statements.js";
 import { AUDIENCE_LAYOUT, MEMBERS } from "./audience.js";
 import { notifications } from "./tables.js";
 
 /**
  * A statement that stores each of `notices` for everyone in its audience but the actor and those who
- * muted its group, and gives a row for every member. With `buildChange`, it first makes that change,
+ * muted its group, and gives every member as `readers`, or null for none. With `buildChange`, it first makes that change,
  * and does the rest only if the change returned a row.
  */
 export const deliveryStatement = (buildChange) =>
-  statement((ctx, { notices, ...values }) => {
+  firstRow((ctx, { notices, ...values }) => {
     const { db, user, clock } = ctx;
     const actorId = sql`${user?.id ?? null}::uuid`;
     const change = db.$with("change").as(buildChange?.(ctx, values) ?? sql`select`);
@@ -26,12 +26,8 @@ export const deliveryStatement = (buildChange) =>
     return db
       .with(change, readers, stored)
       .select({
-        noticeId: sql`id`,
-        userId: sql`user_id`,
-        role: sql`role`,
-        language: sql`language`,
-        talentId: sql`act_id`,
-        isStored: sql`stored is not null`,
+        readers: sql`json_agg(json_build_object('noticeId', id, 'userId', user_id, 'role', role,
+          'language', language, 'talentId', act_id, 'isStored', stored is not null))`,
       })
       .from(sql`readers left join stored using (id, user_id)`);
   });

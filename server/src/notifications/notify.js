@@ -33,8 +33,11 @@ export function changeAndNotify(buildChange) {
 
   async function send(ctx, values, notices) {
     const rows = new Map(notices.map((notice) => asRow(ctx, notice)).map((row) => [row.id, row]));
-    const readers = await deliver(ctx, { notices: JSON.stringify([...rows.values()]), ...values });
-    if (readers.length === 0) return false;
+    const { readers } = await deliver(ctx, {
+      notices: JSON.stringify([...rows.values()]),
+      ...values,
+    });
+    if (!readers) return false;
 
     await recordActivity(ctx, notices);
     for (const reader of readers.filter(({ isStored }) => isStored)) {

@@ -65,7 +65,7 @@ export function packed(fields) {
   const entries = Object.entries(fields);
   const values = sql.join(Object.values(fields), sql`, `);
   return sql`json_build_array(${values})`.mapWith((row) => {
-    const record = {};
+    const record = { ...fields };
     entries.forEach(([key, { dataType }], position) => {
       const value = row[position];
       record[key] = dataType === "date" && value !== null ? new Date(value) : value;

@@ -98,13 +98,14 @@ export const updateById = (table) =>
 const columnsOf = (table) => Object.entries(getTableColumns(table));
 
 /** A whole row of `table`: what `row` leaves out takes its column's default. */
-export const withDefaults = (table, row) =>
-  Object.fromEntries(
-    columnsOf(table).map(([key, column]) => [
-      key,
-      row[key] ?? column.defaultFn?.() ?? column.default ?? null,
-    ]),
-  );
+export function withDefaults(table, row) {
+  const columns = getTableColumns(table);
+  // A copy keeps its layout; an object given this many keys one by one becomes a slow dictionary.
+  const whole = { ...columns };
+  for (const key in columns)
+    whole[key] = row[key] ?? columns[key].defaultFn?.() ?? columns[key].default ?? null;
+  return whole;
+}
 
 /** Selects whole rows of `table` from a JSON list. */
 export function rowsFromJson(table, json) {

@@ -5,18 +5,22 @@ import { withCountryName } from "../cities/regions.js";
 import { announce } from "../notifications/notify.js";
 import { transact } from "../platform/context.js";
 import { Refusal } from "../platform/errors.js";
+import { statement } from "../platform/statements.js";
 import { mayActFor, selectActs } from "../talent/authority.js";
 import { talents } from "../talent/tables.js";
 import { missingFields, planImport } from "./planImport.js";
 import { readSheet } from "./readSheet.js";
 import { saveActs } from "./saveActs.js";
 
+const actsOnRoster = statement((ctx) =>
+  selectActs(ctx).where(mayActFor(ctx.user, talents.id)).orderBy(talents.id),
+);
+
 export async function rosterActs(ctx) {
-  const acts = await selectActs(ctx).where(mayActFor(ctx.user, talents.id)).orderBy(talents.id);
-  return acts.map((act) => ({
-    ...act,
+  return (await actsOnRoster(ctx)).map((act) => ({
     commissionPct: toPercent(act.commissionBp),
     isManaged: !act.ownerUserId,
+    ...act,
   }));
 }
 
