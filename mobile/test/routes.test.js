@@ -1,7 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { api } from "../src/lib/api";
+import { send } from "../src/lib/http";
 import { i18n } from "../src/lib/i18n";
+import { accountApi } from "../src/services/accountApi";
 import { launch, visit } from "./support/app";
 
 const firstOf = async (path) => (await api.get(path)).items[0];
@@ -30,8 +32,18 @@ async function talentSidePaths() {
   ];
 }
 
+async function invitationCode() {
+  const { token } = await accountApi.signInAsDemo("representative");
+  const headers = { Authorization: `Bearer ${token}` };
+  const data = { commissionPct: 10 };
+  return (await send({ method: "post", url: "/roster/invites", data, headers })).inviteCode;
+}
+
 const PATHS_BY_ROLE = {
-  talent: async () => [...(await talentSidePaths()), "/profile", "/representation"],
+  talent: async () => [
+    ...(await talentSidePaths()),
+    ...["/profile", "/representation", `/invite/${await invitationCode()}`],
+  ],
   representative: async () => [
     ...(await talentSidePaths()),
     ...["/roster", "/roster/import", "/statements", `/roster/${(await firstOf("/me/acts")).id}`],

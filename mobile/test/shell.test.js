@@ -4,7 +4,9 @@ import * as SecureStore from "expo-secure-store";
 import { Platform } from "react-native";
 import { api } from "../src/lib/api";
 import { fireNotification } from "../src/lib/pushService";
+import { beginSession } from "../src/lib/session";
 import { readTokens, writeTokens } from "../src/lib/tokenStore";
+import { accountApi } from "../src/services/accountApi";
 import { launch, visit } from "./support/app";
 
 const press = async (name, role = "button") =>
@@ -19,6 +21,27 @@ test("the demo's one-tap sign-in leads Home, and keeps the token in the keychain
   expect(await screen.findByRole("tab", { name: "Gigs" })).toBeTruthy();
   expect(screen.queryByRole("tab", { name: "Discover" })).toBeNull();
   expect(SecureStore.getItem("session-tokens")).toContain(readTokens().refreshToken);
+});
+
+test("a new representative signs up, puts off the optional steps, and reaches Home", async () => {
+  await launch();
+  const email = `agent-${Platform.OS}@example.com`;
+  const session = await accountApi.register({
+    email,
+    password: "a long password",
+    displayName: "Sam",
+  });
+  await act(async () => beginSession(session));
+  await press(/Representative/, "radio");
+  await press("Continue");
+  fireEvent.changeText(await screen.findByLabelText("Agency name"), "North Star");
+  await press("Continue");
+  await screen.findByText("Add your first act");
+  await press("Later");
+  await screen.findByText("Step 4 of 4");
+  await press("Later");
+  expect(await screen.findByRole("tab", { name: "Discover" })).toBeTruthy();
+  expect(await api.get("/me")).toMatchObject({ role: "representative", agencyName: "North Star" });
 });
 
 test("a pushed notification shows, and a tap opens its subject", async () => {
