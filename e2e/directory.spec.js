@@ -119,7 +119,7 @@ test("the form fills from one of the organizer's gigs, and from an earlier booki
   const gig = await market.postGig(organizer, { title: "Berlin Ball", city: "Berlin" });
   const page = await openAs(organizer, `/offer/new?talentId=${act.talentId}`);
   await fill(page, { "Details (optional)": "Waltzes only" });
-  await tap(page, "Berlin Ball", "radio");
+  await tap(page, /^\w{3}, \w{3} \d+.* · Berlin Ball$/, "radio");
   await tap(page, "Send offer");
   await expect(button(page, "Withdraw offer")).toBeVisible();
   const [tied] = (await act.get("/offers")).items;

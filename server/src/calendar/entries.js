@@ -71,7 +71,7 @@ const readEntries = statement((ctx, { talentId, from, to }) => {
     }),
     entriesOf("block", { record: blockedDays }),
   )
-    .orderBy(sql`first_day, performance_at nulls first, stage_name`)
+    .orderBy(sql`first_day, performance_at nulls first, stage_name, id`)
     .limit(MAX_ENTRIES + 1);
 });
 

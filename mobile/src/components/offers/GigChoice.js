@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
+import { useFormat } from "../../hooks/useFormat";
 import { changesForGig } from "../../utils/offerDraft";
 import { ChoiceChips, FieldFrame } from "../ui";
 
 /** Ties the offer to one of the organizer's gigs, and fills the form from it. */
 export default function GigChoice({ form, gigs }) {
   const { t } = useTranslation("offers");
+  const format = useFormat();
   const gigId = form.watch("gigId");
 
   function choose(chosenId) {
@@ -21,7 +23,10 @@ export default function GigChoice({ form, gigs }) {
         label={t("form.for")}
         options={[
           { value: null, label: t("form.newEvent") },
-          ...gigs.map(({ id, title }) => ({ value: id, label: title })),
+          ...gigs.map(({ id, title, startAt, timeZone }) => ({
+            value: id,
+            label: `${format.day(startAt, timeZone)} · ${title}`,
+          })),
         ]}
         value={gigId}
         onChange={choose}

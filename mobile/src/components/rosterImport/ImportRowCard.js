@@ -13,6 +13,10 @@ function feeText({ feeMin, feeMax, currency }, format, t) {
   return feeMax != null && t("feeUpTo", { amount: format.money(feeMax, currency) });
 }
 
+// A bare number in the file is read as kilometres, so those show wherever miles are used too.
+const radiusText = (km, format) =>
+  `${format.number(km)} km${format.usesMiles ? ` (${format.distance(km)})` : ""}`;
+
 export default function ImportRowCard({ row, fieldLabels, onChooseCity }) {
   const { t } = useTranslation("rosterImport");
   const format = useFormat();
@@ -20,7 +24,7 @@ export default function ImportRowCard({ row, fieldLabels, onChooseCity }) {
   const isError = outcome === "error";
   const place = [...new Set([row.city, row.region, row.country])].filter(Boolean).join(", ");
   const terms = [
-    travelRadiusKm && { icon: Radar, text: `${format.number(travelRadiusKm)} km` },
+    travelRadiusKm && { icon: Radar, text: radiusText(travelRadiusKm, format) },
     commissionPct != null && {
       icon: HandCoins,
       text: t("commission", { rate: format.percent(commissionPct) }),

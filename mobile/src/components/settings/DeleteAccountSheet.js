@@ -46,15 +46,14 @@ export default function DeleteAccountSheet({ onClose }) {
         />
       }
     >
-      {obstacles.map(({ code, message }) => (
+      {obstacles.length > 0 ? (
         <Banner
-          key={code}
           tone="failed"
           icon={CircleAlert}
           title={t("deletion.notYet")}
-          message={message}
+          message={obstacles.map(({ message }) => message).join("\n\n")}
         />
-      ))}
+      ) : null}
       {EFFECTS.map(({ name, icon, tone }) => (
         <Row key={name} gap={space.md} align="flex-start">
           <IconSquare icon={icon} tone={tone} />

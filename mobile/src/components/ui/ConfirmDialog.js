@@ -22,7 +22,7 @@ export default function ConfirmDialog({
       overlayAccessibilityLabel={t("close")}
       contentContainerStyle={styles.frame}
     >
-      <View role="alertdialog" aria-label={title} style={styles.dialog}>
+      <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
         <ScrollView tabIndex={0} contentContainerStyle={styles.text}>
           <AppText variant="title" role="heading" aria-level={2}>
             {title}

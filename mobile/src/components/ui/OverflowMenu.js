@@ -18,23 +18,27 @@ export default function OverflowMenu({ items }) {
       style={styles.layer}
       contentContainerStyle={styles.frame}
     >
-      <View role="menu" aria-label={t("more")}>
-        {items.map(({ label, icon: Icon, danger, onPress }) => (
-          <Touchable
-            key={label}
-            role="menuitem"
-            style={styles.item}
-            onPress={() => {
-              close();
-              onPress();
-            }}
-          >
-            {Icon ? <Icon size={sizes.icon} color={danger ? colors.danger : colors.body} /> : null}
-            <AppText variant="value" color={danger ? "danger" : "title"} style={styles.label}>
-              {label}
-            </AppText>
-          </Touchable>
-        ))}
+      <View role="dialog" aria-modal aria-label={t("more")}>
+        <View role="menu" aria-label={t("more")}>
+          {items.map(({ label, icon: Icon, danger, onPress }) => (
+            <Touchable
+              key={label}
+              role="menuitem"
+              style={styles.item}
+              onPress={() => {
+                close();
+                onPress();
+              }}
+            >
+              {Icon ? (
+                <Icon size={sizes.icon} color={danger ? colors.danger : colors.body} />
+              ) : null}
+              <AppText variant="value" color={danger ? "danger" : "title"} style={styles.label}>
+                {label}
+              </AppText>
+            </Touchable>
+          ))}
+        </View>
       </View>
     </Modal>
   );
