@@ -42,6 +42,28 @@ test("a list and an opened booking stay readable after a restart with no server"
   await expect(text(page, TITLE)).toBeVisible();
 });
 
+test("a tab out of sight asks for nothing, and catches up when it returns", async ({
+  market,
+  openAs,
+}) => {
+  const [organizer, act] = [await market.organizer(), await market.talent()];
+  await market.postGig(organizer, { title: "First Fair" });
+  const page = await openAs(act, "/discover");
+  await expect(text(page, "First Fair")).toBeVisible();
+  await tap(page, /^Chat/, "tab");
+  await expect(page).toHaveURL(/\/chat$/);
+
+  const asked = [];
+  page.on("request", (request) => asked.push(new URL(request.url()).pathname));
+  await market.postGig(organizer, { title: "Second Fair" });
+  await market.book({ organizer, act, to: "draft" });
+  await expect(page.getByRole("button", { name: /No messages yet/ })).toBeVisible();
+  expect(asked).not.toContain("/api/discover");
+
+  await tap(page, "Discover", "tab");
+  await expect(page.getByTestId("match-card").filter({ hasText: "Second Fair" })).toBeVisible();
+});
+
 test("a bid made offline is refused once, kept, and placed after reconnecting", async ({
   market,
   openAs,

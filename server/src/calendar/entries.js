@@ -52,27 +52,30 @@ const readEntries = statement((ctx, { talentId, from, to }) => {
       ),
     );
   }
-  return unionAll(
-    entriesOf("booking", {
-      record: bookings,
-      startAt: bookings.performanceAt,
-      where: holdsSlot,
-    }),
-    entriesOf("offer", {
-      record: offers,
-      startAt: offers.eventDate,
-      where: offerIsLive(ctx),
-    }),
-    entriesOf("bid", {
-      record: bids,
-      event: gigs,
-      startAt: gigs.startAt,
-      where: sql`${bidIsPending} and ${gigs.startAt} > ${ctx.clock.now()}`,
-    }),
-    entriesOf("block", { record: blockedDays }),
-  )
-    .orderBy(sql`first_day, performance_at nulls first, stage_name, id`)
-    .limit(MAX_ENTRIES + 1);
+  return (
+    unionAll(
+      entriesOf("booking", {
+        record: bookings,
+        startAt: bookings.performanceAt,
+        where: holdsSlot,
+      }),
+      entriesOf("offer", {
+        record: offers,
+        startAt: offers.eventDate,
+        where: offerIsLive(ctx),
+      }),
+      entriesOf("bid", {
+        record: bids,
+        event: gigs,
+        startAt: gigs.startAt,
+        where: sql`${bidIsPending} and ${gigs.startAt} > ${ctx.clock.now()}`,
+      }),
+      entriesOf("block", { record: blockedDays }),
+    )
+      // The first column breaks ties; two are called id.
+      .orderBy(sql`first_day, performance_at nulls first, stage_name, 1`)
+      .limit(MAX_ENTRIES + 1)
+  );
 });
 
 function kindOf({ source, status }) {

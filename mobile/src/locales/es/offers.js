@@ -43,11 +43,11 @@ export default {
       message: "Acepta o rechaza. No admite otra contraoferta.",
     },
     awaitingAct: {
-      title: "Su turno · caduca en {{span}}",
+      title: "En espera · caduca en {{span}}",
       message: "{{act}} puede aceptar, rechazar o hacer una contraoferta.",
     },
     awaitingOrganizer: {
-      title: "Su turno · caduca en {{span}}",
+      title: "En espera · caduca en {{span}}",
       message: "{{organizer}} puede aceptar o rechazar la contraoferta.",
     },
     leftBehind: {

@@ -76,7 +76,7 @@ export default {
     published: "Perfil publicado",
     shortcuts: {
       profile: "Perfil",
-      inbox: "Ofertas y propuestas",
+      inbox: "Bandeja",
       bookings: "Reservas",
       calendar: "Calendario",
       availability: "Disponibilidad",
