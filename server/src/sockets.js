@@ -1,5 +1,6 @@
 import { Server } from "socket.io";
 import { authenticate, bearerToken } from "./accounts/guard.js";
+import { relayNotifications } from "./notifications/live.js";
 import { contextFor } from "./platform/context.js";
 import { Refusal } from "./platform/errors.js";
 import { loadFromFeatures } from "./platform/features.js";
@@ -17,6 +18,7 @@ export const createSocketServer = (httpServer) =>
 /** Signs sockets in, and hands each to every feature's `sockets.js` as `(socket, ctx)`. */
 export async function registerSockets(io, services) {
   const listeners = await loadFromFeatures("sockets.js");
+  relayNotifications(services);
 
   io.use(async (socket, next) => {
     const { headers, auth } = socket.handshake;

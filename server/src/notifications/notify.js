@@ -1,11 +1,11 @@
 import { publicName } from "../accounts/users.js";
 import { newId } from "../platform/columns.js";
 import { transact } from "../platform/context.js";
-import { emitChanged, emitTo } from "../platform/realtime.js";
+import { emitChanged } from "../platform/realtime.js";
 import { recordActivity } from "../roster/activity.js";
 import { userIdsOf } from "./audience.js";
 import { deliveryStatement } from "./delivery.js";
-import { presentNotification } from "./wording.js";
+import { emitNotifications } from "./live.js";
 
 const refreshScreens = (ctx, userIds) =>
   emitChanged(ctx, ctx.user ? [ctx.user.id, ...userIds] : userIds);
@@ -16,7 +16,9 @@ export const announce = async (ctx, ...audiences) =>
 
 const asRow = (ctx, { to, kind, subject, values, once }) => ({
   id: newId(),
-  ...to,
+  organizerId: to.organizerId,
+  talentId: to.talentId,
+  userId: to.userId,
   kind,
   subject,
   values: { actor: ctx.user ? publicName(ctx.user) : undefined, ...values },
@@ -40,15 +42,15 @@ export function changeAndNotify(buildChange) {
     if (!readers) return false;
 
     await recordActivity(ctx, notices);
-    for (const reader of readers.filter(({ isStored }) => isStored)) {
-      const notification = {
-        createdAt: ctx.clock.now(),
-        readAt: null,
-        ...rows.get(reader.noticeId),
-        talentId: reader.talentId,
+    const createdAt = ctx.clock.now();
+    const deliveryTo = ({ noticeId: id, talentId, userId, role, language }) => {
+      const { kind, subject, values } = rows.get(id);
+      return {
+        notification: { id, kind, subject, values, talentId, createdAt, readAt: null },
+        reader: { userId, role, language },
       };
-      emitTo(ctx, [reader.userId], "notification", presentNotification(notification, reader));
-    }
+    };
+    emitNotifications(ctx, readers.filter(({ isStored }) => isStored).map(deliveryTo));
     refreshScreens(
       ctx,
       readers.map(({ userId }) => userId),

@@ -11,19 +11,26 @@ export function emitTo(ctx, userIds, event, ...payload) {
 
 const GATHER_MS = 15;
 
-const changedBySockets = new WeakMap();
+/** Gives `(ctx, items)`, which collects a moment's committed items and hands them to `send` together. */
+export function gathered(send) {
+  const waitingBySockets = new WeakMap();
+  return (ctx, items) => {
+    const { sockets, database, log } = ctx;
+    afterCommit(ctx, () => {
+      if (!waitingBySockets.has(sockets)) {
+        waitingBySockets.set(sockets, []);
+        setTimeout(() => {
+          const waiting = waitingBySockets.get(sockets);
+          waitingBySockets.delete(sockets);
+          send({ sockets, database, log }, waiting.flat());
+        }, GATHER_MS);
+      }
+      waitingBySockets.get(sockets).push(items);
+    });
+  };
+}
 
 /** `changed` says nothing but "read again", so one event serves all the changes of a moment. */
-export function emitChanged(ctx, userIds) {
-  const { sockets } = ctx;
-  afterCommit(ctx, () => {
-    if (!changedBySockets.has(sockets)) {
-      changedBySockets.set(sockets, new Set());
-      setTimeout(() => {
-        emitTo({ sockets }, [...changedBySockets.get(sockets)], "changed");
-        changedBySockets.delete(sockets);
-      }, GATHER_MS);
-    }
-    for (const userId of userIds) changedBySockets.get(sockets).add(userId);
-  });
-}
+export const emitChanged = gathered((ctx, userIds) =>
+  emitTo(ctx, [...new Set(userIds)], "changed"),
+);

@@ -16,6 +16,20 @@ const actsOnRoster = statement((ctx) =>
   selectActs(ctx).where(mayActFor(ctx.user, talents.id)).orderBy(talents.id),
 );
 
+// One import at a time for each agency, or two of the same file would both create its acts.
+const lockAgency = statement(({ db, user }) =>
+  db.select({ id: users.id }).from(users).where(eq(users.id, user.id)).for("no key update"),
+);
+
+// Nobody claims or removes an act between its row being planned and saved.
+const lockActs = statement(({ db, user }) =>
+  db
+    .select({ id: talents.id })
+    .from(talents)
+    .where(mayActFor(user, talents.id))
+    .for("no key update"),
+);
+
 export async function rosterActs(ctx) {
   return (await actsOnRoster(ctx)).map((act) => ({
     commissionPct: toPercent(act.commissionBp),
@@ -73,18 +87,8 @@ export async function importRoster(ctx, bytes, { dryRun, columns, cities }) {
   const plan = async (ctx) =>
     planImport(sheet, { acts: await rosterActs(ctx), cityIds: cities, t: ctx.t });
   async function write(ctx) {
-    // One import at a time for each agency, or two of the same file would both create its acts.
-    await ctx.db
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, ctx.user.id))
-      .for("no key update");
-    // Nobody claims or removes an act between its row being planned and saved.
-    await ctx.db
-      .select({ id: talents.id })
-      .from(talents)
-      .where(mayActFor(ctx.user, talents.id))
-      .for("no key update");
+    await lockAgency(ctx);
+    await lockActs(ctx);
     const done = await saveActs(ctx, await plan(ctx));
     await announce(ctx);
     return done;

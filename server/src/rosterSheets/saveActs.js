@@ -3,6 +3,7 @@ import { and, inArray, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import { placeOf } from "../cities/places.js";
 import { newId } from "../platform/columns.js";
+import { insertAll } from "../platform/statements.js";
 import { recordActivity } from "../roster/activity.js";
 import { rosterLinks } from "../roster/tables.js";
 import { linkIsActive } from "../talent/authority.js";
@@ -30,6 +31,8 @@ async function saveProfiles(ctx, plans) {
     .onConflictDoUpdate({ target: talents.id, set: IMPORTED_COLUMNS });
 }
 
+const insertLinks = insertAll(rosterLinks);
+
 async function saveLinks(ctx, plans) {
   const links = plans
     .filter(({ current }) => !current)
@@ -40,7 +43,7 @@ async function saveLinks(ctx, plans) {
       status: "active",
       createdAt: ctx.clock.now(),
     }));
-  if (links.length > 0) await ctx.db.insert(rosterLinks).values(links);
+  if (links.length > 0) await insertLinks(ctx, links);
 
   const repriced = plans.filter(({ changes }) => changes?.commissionPct !== undefined);
   for (const rate of new Set(repriced.map(({ changes }) => changes.commissionPct))) {
