@@ -37,7 +37,7 @@ export default function MessageList({ query, messages, below, empty, ref }) {
       inverted
       tabIndex={0}
       data={messages}
-      initialNumToRender={14}
+      initialNumToRender={12}
       windowSize={2}
       renderItem={({ item, index }) => <MessageRow message={item} previous={messages[index + 1]} />}
       ListHeaderComponent={
