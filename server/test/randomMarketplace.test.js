@@ -24,6 +24,7 @@ const acts = [
 ];
 const everyone = [...organizers, ...acts, staff];
 const deals = [];
+const endings = new Set();
 
 function dice(seed) {
   const rolls = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: 20_000 });
@@ -132,7 +133,6 @@ for (const seed of SEEDS) {
 
     await settleEverything();
     assert.deepEqual(await auditLedger(market.ctx), []);
-    const endings = new Set();
     for (const { id } of deals) {
       const { status, money } = await staff.get(`/bookings/${id}`);
       const [charge, ...sent] = gateway.moved(id);
@@ -145,10 +145,10 @@ for (const seed of SEEDS) {
         money.charge,
       );
     }
-    assert.deepEqual([...endings].sort(), [
-      "cancelled, paid",
-      "cancelled, unpaid",
-      "paid_out, paid",
-    ]);
   });
 }
+
+// Actions race, so which endings one seed reaches depends on timing.
+test("the random deals ended in every possible way, and in no other", () => {
+  assert.deepEqual([...endings].sort(), ["cancelled, paid", "cancelled, unpaid", "paid_out, paid"]);
+});
