@@ -1,4 +1,5 @@
 import { MINUTE } from "@talent-booking/domain/time";
+import pTimeout from "p-timeout";
 import { io } from "socket.io-client";
 import { clientFor } from "../../src/demo/client.js";
 import { dealsOf } from "../../src/demo/deals.js";
@@ -6,15 +7,18 @@ import { peopleOf } from "../../src/demo/people.js";
 import { systemClock } from "../../src/platform/clock.js";
 
 const RENEW_AFTER_MS = 10 * MINUTE;
+// A server that is killed in the middle of a handshake can leave a client with no event at all.
+const ANSWER_WITHIN = { milliseconds: 30_000 };
 
 /** One request to the server at `origin`, answered in the form that Fastify's `inject` has. */
 export async function sendOverHttp(origin, { method, url, payload, headers }) {
   const isJson = payload !== undefined && !(payload instanceof FormData);
-  const response = await fetch(origin + url, {
+  const answered = fetch(origin + url, {
     method: method.toUpperCase(),
     headers: { ...(isJson && { "content-type": "application/json" }), ...headers },
     body: isJson ? JSON.stringify(payload) : payload,
   });
+  const response = await pTimeout(answered, ANSWER_WITHIN);
   const rawPayload = Buffer.from(await response.arrayBuffer());
   return {
     statusCode: response.status,
@@ -70,9 +74,10 @@ export function remoteMarketplace(
       const options = { transports: ["websocket"], auth, reconnection: false, forceNew: true };
       const socket = io(origin, options);
       sockets.push(socket);
-      return new Promise((resolve, reject) => {
+      const connected = new Promise((resolve, reject) => {
         socket.once("connect", () => resolve(socket)).once("connect_error", reject);
       });
+      return pTimeout(connected, ANSWER_WITHIN);
     },
 
     disconnectAll() {
