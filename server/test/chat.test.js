@@ -8,6 +8,7 @@ import { makeThreadReadOnly } from "../src/chat/threads.js";
 import { cityNamed } from "../src/demo/people.js";
 import { uploadPhoto } from "../src/demo/photos.js";
 import { represent } from "../src/demo/representation.js";
+import { emitTo } from "../src/platform/realtime.js";
 import { assertHas, assertRefused } from "./support/assertions.js";
 import { plainImage } from "./support/photos.js";
 import { useMarketplace } from "./support/useMarketplace.js";
@@ -25,8 +26,13 @@ async function online(person, threadId) {
     socket,
     emit,
     say: (text, more) => emit("message:send", { clientTempId: randomUUID(), text, ...more }),
-    // An answer on this socket comes after everything that was broadcast to it before.
-    heard: () => emit("typing", { threadId: randomUUID() }).then(() => heard),
+    // On PostgreSQL an acknowledgement can overtake a broadcast, but a later broadcast cannot.
+    async heard() {
+      const marker = once(socket, "marker");
+      emitTo(market.ctx, [person.id], "marker");
+      await marker;
+      return heard;
+    },
     thread: () => person.get(`/threads/${threadId}`),
     messages: async () => (await person.get(`/threads/${threadId}/messages?limit=100`)).items,
   };
