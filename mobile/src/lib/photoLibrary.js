@@ -1,4 +1,9 @@
-import { MAX_PHOTO_BYTES, MAX_PHOTO_MEGABYTES, PHOTO_SIDE } from "@talent-booking/domain/photos";
+import {
+  MAX_PHOTO_BYTES,
+  MAX_PHOTO_MEGABYTES,
+  PHOTO_QUALITY,
+  PHOTO_SIDE,
+} from "@talent-booking/domain/photos";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { i18n } from "./i18n";
@@ -26,5 +31,5 @@ export async function convertPhoto({ uri, width, height, fileSize }) {
   if (Math.max(width, height) > PHOTO_SIDE)
     edit.resize(width > height ? { width: PHOTO_SIDE } : { height: PHOTO_SIDE });
   const image = await edit.renderAsync().catch(refuseUnreadable);
-  return image.saveAsync({ format: SaveFormat.JPEG, compress: 0.9 });
+  return image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY / 100 });
 }

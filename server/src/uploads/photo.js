@@ -1,8 +1,10 @@
-import { PHOTO_SIDE } from "@talent-booking/domain/photos";
+import { PHOTO_QUALITY, PHOTO_SIDE } from "@talent-booking/domain/photos";
 import sharp from "sharp";
 import { Refusal } from "../platform/errors.js";
+import { withoutMetadata } from "./jpeg.js";
 
 const MAX_MEGAPIXELS = 64;
+const MAX_READY_BYTES = 1024 * 1024;
 // Three pixels to a point for the largest avatar in a list.
 const THUMBNAIL_SIDE = 192;
 
@@ -22,20 +24,34 @@ function refuseDamaged() {
   throw new Refusal(400, "photo_damaged");
 }
 
-/** The file as an upright JPEG of bounded size. Only pixels are kept, so no location survives. */
-export async function cleanPhoto(file) {
-  requireReadable(file);
-  const image = sharp(file, { limitInputPixels: false, failOn: "error" });
-  const { width, height } = await image.metadata().catch(refuseDamaged);
-  if (width * height > MAX_MEGAPIXELS * 1e6)
-    throw new Refusal(413, "too_many_pixels", { max: MAX_MEGAPIXELS });
-  const data = await image
+const open = (file) => sharp(file, { limitInputPixels: false, failOn: "error" });
+
+/** True of what the app sends. Encoding such a photo again would cost time and detail, and gain nothing. */
+const isReady = (file, { format, width, height, channels, orientation = 1 }) =>
+  format === "jpeg" &&
+  file.length <= MAX_READY_BYTES &&
+  Math.max(width, height) <= PHOTO_SIDE &&
+  channels <= 3 &&
+  orientation === 1;
+
+const encodeAgain = (file) =>
+  open(file)
     .autoOrient()
     .resize(PHOTO_SIDE, PHOTO_SIDE, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
-    .jpeg({ quality: 82 })
+    .jpeg({ quality: PHOTO_QUALITY })
     .toBuffer()
     .catch(refuseDamaged);
-  const thumbnail = await sharp(data).resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE).jpeg().toBuffer();
-  return { data, thumbnail, contentType: "image/jpeg" };
+
+const thumbnailOf = (jpeg) =>
+  open(jpeg).resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE).jpeg().toBuffer().catch(refuseDamaged);
+
+/** The file as an upright JPEG of bounded size. Only pixels are kept, so no location survives. */
+export async function cleanPhoto(file) {
+  requireReadable(file);
+  const facts = await open(file).metadata().catch(refuseDamaged);
+  if (facts.width * facts.height > MAX_MEGAPIXELS * 1e6)
+    throw new Refusal(413, "too_many_pixels", { max: MAX_MEGAPIXELS });
+  const data = (isReady(file, facts) && withoutMetadata(file)) || (await encodeAgain(file));
+  return { data, thumbnail: await thumbnailOf(data), contentType: "image/jpeg" };
 }

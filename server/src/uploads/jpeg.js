@@ -1,0 +1,33 @@
+const START = Buffer.from([0xff, 0xd8]);
+const [BASELINE_FRAME, HUFFMAN_TABLES, QUANTIZATION, RESTARTS] = [0xc0, 0xc4, 0xdb, 0xdd];
+const [SCAN, END, COMMENT] = [0xda, 0xd9, 0xfe];
+const PIXEL_SEGMENTS = new Set([BASELINE_FRAME, HUFFMAN_TABLES, QUANTIZATION, RESTARTS, SCAN]);
+
+// These say what colours the numbers stand for. The lengths leave no room for a preview picture.
+const COLOUR_SEGMENT = /^\xff(\xe0\0\x10JFIF\0|\xee\0\x0eAdobe|\xe2..ICC_PROFILE\0)/s;
+const MARKER_AFTER_SCAN = /\xff[^\0\xd0-\xd7]/;
+
+const isMetadata = (marker) => marker === COMMENT || (marker >= 0xe0 && marker <= 0xef);
+
+/**
+ * A baseline JPEG's pixels and colours, copied without decoding. All else is left behind, including
+ * the videos and second pictures that phones append. Gives nothing for any other layout.
+ */
+export function withoutMetadata(jpeg) {
+  const kept = [START];
+  let position = START.length;
+  let marker;
+  while (marker !== SCAN) {
+    if (jpeg[position] !== 0xff || position + 4 > jpeg.length) return;
+    marker = jpeg[position + 1];
+    const segment = jpeg.subarray(position, position + 2 + jpeg.readUInt16BE(position + 2));
+    if (PIXEL_SEGMENTS.has(marker) || COLOUR_SEGMENT.test(segment.toString("latin1", 0, 16)))
+      kept.push(segment);
+    else if (!isMetadata(marker)) return;
+    position += segment.length;
+  }
+  const scan = jpeg.subarray(position);
+  const length = scan.toString("latin1").search(MARKER_AFTER_SCAN);
+  if (length < 0 || scan[length + 1] !== END) return;
+  return Buffer.concat([...kept, scan.subarray(0, length + 2)]);
+}
