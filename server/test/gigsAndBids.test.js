@@ -37,6 +37,21 @@ describe("posting a gig", () => {
     });
   });
 
+  test("current gigs are listed soonest first, and past ones latest first", async () => {
+    const host = await market.organizer();
+    const posted = [];
+    for (const inDays of [30, 10, 40, 20])
+      posted.push(await market.postGig(host, { inDays, title: `In ${inDays}` }));
+    async function titlesIn(group) {
+      const first = await host.get(`/gigs?group=${group}&limit=3`);
+      const rest = await host.get(`/gigs?group=${group}&cursor=${first.nextCursor}`);
+      return [...first.items, ...rest.items].map(({ title }) => title);
+    }
+    assert.deepEqual(await titlesIn("current"), ["In 10", "In 20", "In 30", "In 40"]);
+    for (const { id } of posted) await host.post(`/gigs/${id}/cancel`);
+    assert.deepEqual(await titlesIn("past"), ["In 40", "In 30", "In 20", "In 10"]);
+  });
+
   test("invalid input names its field and stores nothing", async () => {
     const author = await market.organizer();
     const { startAt } = market.gigFields();

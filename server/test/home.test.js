@@ -73,11 +73,13 @@ test("an offer needs the act, its counter the organizer, and neither outlives th
   const offer = await sendOffer(organizer, act, { amount: 240_000 });
   assertHas((await needsOf(act))[0], { kind: "offer", amount: 240_000, dueAt: offer.expiresAt });
   assert.deepEqual(await kindsOf(organizer), []);
+  assert.equal((await act.get("/home")).pendingOffers, 1);
 
   await act.post(`/offers/${offer.id}/counter`, { amount: 290_000 });
   assertHas((await needsOf(organizer))[0], { kind: "counter", amount: 290_000 });
   assert.deepEqual(await kindsOf(act), []);
-  assert.equal((await act.get("/home")).pendingOffers, 1);
+  assert.equal((await act.get("/home")).pendingOffers, 0);
+  assert.equal((await organizer.get("/home")).pendingOffers, 1);
 
   market.clock.set(+new Date(offer.expiresAt));
   const { needs, pendingOffers } = await organizer.get("/home");

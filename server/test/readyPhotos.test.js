@@ -88,7 +88,7 @@ test("whichever byte is spoilt, a photo is refused or stored readable without it
     if (status !== 200) continue;
     const result = await download(body.url);
     assert.ok(!result.includes(PLACE), `byte ${position} as ${value}`);
-    await sharp(result, { failOn: "error" }).raw().toBuffer();
+    assertHas(await sharp(await download(`${body.url}?size=thumbnail`)).metadata(), { width: 192 });
   }
   assert.deepEqual([...statuses].sort(), [200, 400]);
 });

@@ -146,9 +146,9 @@ test("uploads that nothing shows are removed after a week", async () => {
 
 test("a photo has a small square thumbnail, as private as the photo", async () => {
   const url = `${await uploadPhoto(act, await phonePhoto())}?size=thumbnail`;
-  assertHas(await sharp((await fetchPhoto(act, url)).bytes).metadata(), {
-    width: 192,
-    height: 192,
-  });
+  assert.deepEqual(await statusesFor(url, stranger), [404]);
+  const { bytes } = await fetchPhoto(act, url);
+  assertHas(await sharp(bytes).metadata(), { width: 192, height: 192 });
+  assert.deepEqual((await fetchPhoto(act, url)).bytes, bytes);
   assert.deepEqual(await statusesFor(url, stranger), [404]);
 });

@@ -40,4 +40,6 @@ export const overlapsBooking = (talentId, startAt, endAt) =>
 
 /** The warning never names the other client. */
 export const overlapWarnings = (ctx, overlaps) =>
-  overlaps ? [{ code: "overlap", message: ctx.t("warnings:overlap") }] : [];
+  overlaps
+    ? [{ code: "overlap", message: ctx.t("warnings:overlap", { context: ctx.user.role }) }]
+    : [];

@@ -58,6 +58,7 @@ export async function writeContract(ctx, booking, { depositPct, cancelFeePct, ..
     bookingId: booking.id,
     version: booking.contractVersion,
     sections,
+    language: organizer.language,
     textHash: hashOfText(sections),
     createdAt: ctx.clock.now(),
   });

@@ -30,6 +30,7 @@ export const contractShape = savedTermsShape.extend({
   setTimes: z.string(),
   rider: z.string(),
   sections: z.array(z.object({ heading: z.string(), paragraphs: z.array(z.string()) })),
+  language: z.string().nullable(),
   textHash: z.string(),
   signedByTalentAt: z.date().nullable(),
   signedByOrganizerAt: z.date().nullable(),

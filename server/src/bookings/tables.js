@@ -99,6 +99,7 @@ export const contracts = pgTable(
     clauses: textList(),
     // The words as they were shown, so that a later template never changes what was signed.
     sections: jsonb().notNull(),
+    language: text(),
     textHash: text().notNull(),
     createdAt: instant().notNull(),
   },

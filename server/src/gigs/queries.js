@@ -11,9 +11,9 @@ import { bidIsPending } from "../bids/conditions.js";
 import { latestBids } from "../bids/queries.js";
 import { bids } from "../bids/tables.js";
 import { bookings } from "../bookings/tables.js";
-import { storedColumns } from "../platform/columns.js";
+import { mayRunAt, storedColumns } from "../platform/columns.js";
 import { found } from "../platform/errors.js";
-import { newestFirstList } from "../platform/paging.js";
+import { soonestFirstList } from "../platform/paging.js";
 import { statement, firstRow } from "../platform/statements.js";
 import { mayActFor, selectActs } from "../talent/authority.js";
 import { actSummary } from "../talent/queries.js";
@@ -43,15 +43,18 @@ function presentOwnGig(ctx, row) {
   return { ...gig, actions: allowedActions(gigTable, gig, "organizer", now) };
 }
 
-export const listOwnGigs = newestFirstList(
-  gigs.id,
+export const listOwnGigs = soonestFirstList(
+  gigs,
+  "startAt",
   ({ db, user, clock }, _filters, { group }) => {
     const isCurrent = and(gt(gigs.endAt, clock.now()), ne(gigs.status, "cancelled"));
     return {
       select: db.select({ ...gigColumns, ...ownGigCounts }).from(gigs),
       where: and(
         eq(gigs.organizerId, user.id),
-        { current: isCurrent, past: not(isCurrent) }[group],
+        { current: and(isCurrent, mayRunAt(gigs.startAt, clock.now())), past: not(isCurrent) }[
+          group
+        ],
       ),
     };
   },

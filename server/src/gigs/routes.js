@@ -12,11 +12,11 @@ export default function gigRoutes(app) {
   app.get("/gigs", {
     config: { roles: ORGANIZERS },
     schema: {
-      summary: "This organizer's gigs, newest first",
+      summary: "This organizer's gigs, soonest first. The past runs backwards",
       querystring: pageQuery.extend({ group: z.enum(["current", "past"]).optional() }),
       response: ok(pageShape(ownGigShape)),
     },
-    handler: ({ ctx, query: { group, ...page } }) => listOwnGigs(ctx, page, { group }),
+    handler: ({ ctx, query }) => listOwnGigs(ctx, query),
   });
 
   app.post("/gigs", {

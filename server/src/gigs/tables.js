@@ -45,7 +45,7 @@ export const gigs = pgTable(
   (gig) => [
     oneOf("gigs_status", gig.status, GIG_STATUSES),
     check("gigs_slots", sql`${gig.slotsFilled} between 0 and ${gig.slots}`),
-    index().on(gig.organizerId, gig.id),
+    index().on(gig.organizerId, gig.startAt, gig.id),
     placeIndex("gigs_by_place", gig, [gig.latStrip, gig.lng, gig.lat, gig.category]),
     placeIndex("gigs_by_category_and_place", gig, [gig.category, gig.latStrip, gig.lng, gig.lat]),
   ],

@@ -1,4 +1,4 @@
-import { and, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { bookingGroups, presentBookingRow, selectBookings } from "../bookings/lists.js";
 import { bookings } from "../bookings/tables.js";
 import { countUnreadThreads } from "../chat/unread.js";
@@ -36,13 +36,15 @@ const figures = firstRow((ctx, { talentId }) => {
   const groups = bookingGroups(ctx.clock.now());
   const countOf = (table, condition) =>
     db.$count(table, and(inScope(ctx, table, talentId), condition));
+  // The talent side's counters have a tab of their own.
+  const isInOffersTab = user.role === "organizer" ? undefined : eq(offers.status, "sent");
   return db
     .select({
       bookings: {
         upcoming: countOf(bookings, groups.upcoming),
         awaiting: countOf(bookings, groups.awaiting),
       },
-      pendingOffers: countOf(offers, offerIsLive(ctx)),
+      pendingOffers: countOf(offers, and(offerIsLive(ctx), isInOffersTab)),
       paid: totalsByCurrency(
         user.role === "organizer" ? spending(ctx, talentId) : earnings(ctx, talentId),
       ),

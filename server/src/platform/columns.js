@@ -1,3 +1,4 @@
+import { MAX_EVENT_DAYS } from "@talent-booking/domain/time";
 import { getTableColumns, sql } from "drizzle-orm";
 import {
   bigint,
@@ -50,6 +51,10 @@ export const eventColumns = () => ({
   lat: doublePrecision().notNull(),
   lng: doublePrecision().notNull(),
 });
+
+/** True of any event still running at `moment`. It lets an index on `start` skip the history. */
+export const mayRunAt = (start, moment) =>
+  sql`${start} > ${moment}::timestamptz - interval '${sql.raw(String(MAX_EVENT_DAYS + 1))} days'`;
 
 /** A table's columns without the generated ones, which exist only to be indexed. */
 export const storedColumns = (table) =>

@@ -1,5 +1,5 @@
 import { id } from "@talent-booking/domain/schemas/fields";
-import { and, desc, lt } from "drizzle-orm";
+import { and, asc, desc, lt, sql } from "drizzle-orm";
 import * as z from "zod";
 import { invalidField } from "./errors.js";
 import { statement } from "./statements.js";
@@ -53,6 +53,31 @@ export function newestFirstList(idColumn, build, present = (_ctx, row) => row) {
       rows,
       limit,
       (row) => row.id,
+      (row) => present(ctx, row),
+    );
+  };
+}
+
+const startAndId = z.tuple([z.iso.datetime().regex(/^2/), id]);
+
+/** Like `newestFirstList`, but soonest first by `table[start]`. The group "past" runs backwards from the latest. */
+export function soonestFirstList(table, start, build, present) {
+  const rowsOf = statement((ctx, { lastStart, lastId, rows, ...filters }, choices) => {
+    const [direction, onward] = choices.group === "past" ? [desc, sql`<`] : [asc, sql`>`];
+    const isOnward = sql`(${table[start]}, ${table.id}) ${onward} (${lastStart}, ${lastId})`;
+    const { select, where } = build(ctx, filters, choices);
+    return select
+      .where(and(where, lastId && isOnward))
+      .orderBy(direction(table[start]), direction(table.id))
+      .limit(rows);
+  });
+  return async (ctx, { group, cursor, limit, ...filters }) => {
+    const [lastStart, lastId] = readCursor(cursor, startAndId) ?? [];
+    const rows = await rowsOf(ctx, { ...filters, lastStart, lastId, rows: limit + 1 }, { group });
+    return pageOf(
+      rows,
+      limit,
+      (row) => [row[start], row.id],
       (row) => present(ctx, row),
     );
   };

@@ -43,7 +43,16 @@ const encodeAgain = (file) =>
     .toBuffer()
     .catch(refuseDamaged);
 
-const thumbnailOf = (jpeg) =>
+/** Decoding one pixel proves the tables that all the others use. */
+const requireDecodable = (jpeg) =>
+  open(jpeg)
+    .keepIccProfile()
+    .extract({ left: 0, top: 0, width: 1, height: 1 })
+    .raw()
+    .toBuffer()
+    .catch(refuseDamaged);
+
+export const thumbnailOf = (jpeg) =>
   open(jpeg).resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE).jpeg().toBuffer().catch(refuseDamaged);
 
 /** The file as an upright JPEG of bounded size. Only pixels are kept, so no location survives. */
@@ -52,6 +61,7 @@ export async function cleanPhoto(file) {
   const facts = await open(file).metadata().catch(refuseDamaged);
   if (facts.width * facts.height > MAX_MEGAPIXELS * 1e6)
     throw new Refusal(413, "too_many_pixels", { max: MAX_MEGAPIXELS });
-  const data = (isReady(file, facts) && withoutMetadata(file)) || (await encodeAgain(file));
-  return { data, thumbnail: await thumbnailOf(data), contentType: "image/jpeg" };
+  const copy = isReady(file, facts) && withoutMetadata(file);
+  if (copy) await requireDecodable(copy);
+  return { data: copy || (await encodeAgain(file)), contentType: "image/jpeg" };
 }

@@ -14,7 +14,8 @@ export const uploads = pgTable(
     talentId: uuid().references(() => talents.id),
     contentType: text().notNull(),
     data: bytes().notNull(),
-    thumbnail: bytes().notNull(),
+    // Made when first asked for, since only portraits need one.
+    thumbnail: bytes(),
     createdAt: instant().notNull(),
   },
   (upload) => [index().on(upload.ownerUserId), index().on(upload.talentId)],

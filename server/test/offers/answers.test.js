@@ -184,7 +184,10 @@ test("an overlap is warned of without naming the other client, and then allowed"
   assert.deepEqual(straightAfter.warnings, []);
   assert.equal(clashing.warnings[0].code, "overlap");
   assert.doesNotMatch(JSON.stringify(clashing), /Secret/);
-  assertHas(await read(act, clashing), { warnings: clashing.warnings, availability: "booked" });
+  const warnings = [
+    { code: "overlap", message: "You have another confirmed booking at that time." },
+  ];
+  assertHas(await read(act, clashing), { warnings, availability: "booked" });
   assertHas(await answer(act, clashing, "accept", { amount: 100_000 }), { status: "draft" });
 });
 

@@ -6,7 +6,7 @@ export default {
   comedian: "Comedia",
   magician: "Magia",
   dancer: "Danza",
-  host: "Presentación",
+  host: "Presentador",
   speaker: "Conferencia",
   circus: "Circo",
   theatre: "Teatro",

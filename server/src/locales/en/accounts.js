@@ -11,7 +11,7 @@ export default {
     address_not_proved:
       "An account with this e-mail address exists. It can be joined only once the address is verified both here and with the provider. Sign in the way you did before.",
     has_confirmed_bookings:
-      "You have a confirmed or disputed booking. It must be completed or cancelled first.",
+      "You have a booking that is confirmed or on hold. It must be completed or cancelled first.",
     has_unsettled_money:
       "Money owed to you has not arrived yet. Check your payout account under Payments.",
     already_deleted: "This account has already been deleted.",

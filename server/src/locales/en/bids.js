@@ -10,7 +10,10 @@ export default {
       "This gig has bookings. Cancel them before moving or cancelling it, or changing its currency.",
     event_started: "The event has already started.",
   },
-  warnings: { overlap: "This act has another confirmed booking at that time." },
+  warnings: {
+    overlap: "This act has another confirmed booking at that time.",
+    overlap_talent: "You have another confirmed booking at that time.",
+  },
   states: {
     gig: {
       open: "the gig is open",

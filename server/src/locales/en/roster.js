@@ -30,7 +30,7 @@ export default {
       },
       rate_proposed: {
         title: "{{actor}} asks for {{commissionPct, number}}% commission",
-        body: "It applies to new deals once {{act}} approves it.",
+        body: "It applies to new deals once it is approved.",
       },
       rate_changed: {
         title: "{{actor}} set the commission to {{commissionPct, number}}%",

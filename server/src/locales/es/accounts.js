@@ -12,7 +12,7 @@ export default {
       "Ya existe una cuenta con este correo. Solo se puede vincular cuando la dirección esté verificada aquí y en el proveedor. Inicia sesión como lo hacías antes.",
     has_confirmed_bookings:
       "Tienes una reserva confirmada o en disputa. Primero debe completarse o cancelarse.",
-    has_unsettled_money: "Aún no ha llegado un dinero que se te debe. Revisa tu cuenta en Pagos.",
+    has_unsettled_money: "Tienes cobros pendientes. Revisa tu cuenta en Pagos.",
     already_deleted: "Esta cuenta ya se eliminó.",
   },
   validation: { wrongCode: "El código es incorrecto o ha caducado. Revísalo o pide otro." },

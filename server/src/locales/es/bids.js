@@ -10,7 +10,10 @@ export default {
       "Este evento tiene reservas. Cancélalas antes de moverlo, cancelarlo o cambiar su moneda.",
     event_started: "El evento ya empezó.",
   },
-  warnings: { overlap: "Este artista tiene otra reserva confirmada a esa hora." },
+  warnings: {
+    overlap: "Este artista tiene otra reserva confirmada a esa hora.",
+    overlap_talent: "Tienes otra reserva confirmada a esa hora.",
+  },
   states: {
     gig: {
       open: "el evento está abierto",
@@ -30,7 +33,7 @@ export default {
     bids: {
       placed: {
         title: "{{act}} propone {{amount, money}}",
-        title_talent: "{{actor}} propuso {{amount, money}} por {{act}}",
+        title_talent: "{{actor}} propuso {{amount, money}} en nombre de {{act}}",
         body: "{{title}}",
       },
       revised: {

@@ -28,7 +28,7 @@ export default {
       },
       edited: {
         title: "El contrato cambió",
-        body: "{{actor}} creó la versión {{version}} de {{title}}. Ambas partes deben firmarla.",
+        body: "{{actor}} creó la versión {{version}} del contrato de {{title}}. Ambas partes deben firmarla.",
       },
       signed: {
         title: "{{actor}} firmó el contrato",
@@ -36,7 +36,7 @@ export default {
       },
       fully_signed: {
         title: "{{actor}} firmó el contrato",
-        body: "Ambas partes firmaron {{title}}. Ahora paga el organizador.",
+        body: "Ambas partes firmaron el contrato de {{title}}. Ahora paga el organizador.",
         body_organizer: "Paga {{total, money}} ({{number}}) para confirmar a {{act}} en {{title}}.",
       },
       performed: {

@@ -9,7 +9,7 @@ export default {
         title_zero: "Nuevo evento para {{act}}: {{title}}",
         title_one: "Nuevo evento para {{act}} y un artista más: {{title}}",
         title_other: "Nuevo evento para {{act}} y {{count}} artistas más: {{title}}",
-        body: "Puntúa {{score}}. {{city}}, {{startAt, moment}}, hasta {{budget, money}}.",
+        body: "Puntuación: {{score}}. {{city}}, {{startAt, moment}}, hasta {{budget, money}}.",
       },
       invited: {
         title: "{{actor}} invita a {{act}} a enviar una propuesta",

@@ -29,13 +29,13 @@ export default {
       },
       countered: {
         title: "{{act}} contraoferta {{amount, money}}",
-        title_talent: "{{actor}} contraofertó {{amount, money}} por {{act}}",
+        title_talent: "{{actor}} contraofertó {{amount, money}} en nombre de {{act}}",
         body: "{{title}}. Responde antes del {{expiresAt, moment}}.",
         body_talent: "{{title}}",
       },
       accepted: {
         title: "{{act}} aceptó tu oferta",
-        title_talent: "{{actor}} aceptó {{fee, money}} por {{act}}",
+        title_talent: "{{actor}} aceptó {{fee, money}} en nombre de {{act}}",
         body: "{{title}}, {{fee, money}}. Ya puedes revisar el contrato.",
       },
       declined: {

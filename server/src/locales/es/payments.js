@@ -19,7 +19,7 @@ export default {
   notifications: {
     payments: {
       secured: {
-        title: "{{title}} está confirmada",
+        title: "Reserva confirmada: {{title}}",
         body: "{{fee, money}} para {{act}} quedan en depósito.",
       },
       declined: { title: "Tu tarjeta fue rechazada", body: "{{title}} sigue pendiente de pago." },

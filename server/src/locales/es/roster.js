@@ -30,19 +30,19 @@ export default {
         body: "El artista decide si mantiene o retira las propuestas y contraofertas pendientes.",
       },
       rate_proposed: {
-        title: "{{actor}} pide una comisión del {{commissionPct, number}} %",
-        body: "Se aplicará a los nuevos acuerdos cuando {{act}} la apruebe.",
+        title: "{{actor}} pide una comisión del {{commissionPct, number}}%",
+        body: "Se aplicará a los nuevos acuerdos una vez aprobada.",
       },
       rate_changed: {
-        title: "{{actor}} fijó la comisión en el {{commissionPct, number}} %",
+        title: "{{actor}} fijó la comisión en el {{commissionPct, number}}%",
         body: "Se aplica a los nuevos acuerdos.",
       },
       rate_approved: {
-        title: "{{act}} aprobó la comisión del {{commissionPct, number}} %",
+        title: "{{act}} aprobó la comisión del {{commissionPct, number}}%",
         body: "Se aplica a los nuevos acuerdos.",
       },
       rate_rejected: {
-        title: "{{act}} rechazó la comisión del {{commissionPct, number}} %",
+        title: "{{act}} rechazó la comisión del {{commissionPct, number}}%",
         body: "La comisión no cambia.",
       },
       profile_changed: { title: "{{actor}} cambió el perfil", body: "{{act}}" },
