@@ -57,7 +57,7 @@ test("Settings verifies the address, mutes a kind and changes language", async (
   const page = await openAs(act, "/settings");
   await tap(page, "Verify");
   await fill(page, { Code: (await mailbox.take(act.email)).code });
-  await tap(page, "Verify address");
+  await tap(page, "Verify e-mail");
   await expect(button(page, "Verify")).toBeHidden();
 
   await field(page, "Offers").click();
@@ -75,7 +75,7 @@ test("deleting an account waits for its confirmed booking to end", async ({ mark
   const booking = await market.book({ organizer, act });
   const page = await openAs(act, "/settings");
   await tap(page, "Delete account");
-  await expect(text(page, "You have a confirmed or disputed booking")).toBeVisible();
+  await expect(text(page, "You have a booking that is confirmed or on hold")).toBeVisible();
   await expect(text(page, "Invoices, signed contracts")).toBeVisible();
   await expect(button(page, "Delete my account")).toBeDisabled();
   await expectAccessible(page);

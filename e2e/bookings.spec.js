@@ -21,14 +21,12 @@ test("acceptance check 12: a late cancellation at 50% pays out half the fee and 
   const actPage = await openAs(act, path);
   const page = await openAs(organizer, path);
   await fromMenu(page, "Cancel booking");
-  await expect(sheet(page)).toContainText(
-    /\$1,050To Velvet Hour−\s\$500Refund to Lakeside Events\$550/,
-  );
+  await expect(sheet(page)).toContainText(/\$1,050To Velvet Hour−\s\$500Your refund\$550/);
   await fill(sheet(page), { "Reason (optional)": "The marquee flooded." });
   await expectAccessible(page);
   await tap(sheet(page), "Cancel booking");
 
-  await expect(part(page, "refund")).toContainText(/Paid.*Refund to Lakeside Events\$550/);
+  await expect(part(page, "refund")).toContainText(/Paid.*Your refund\$550/);
   await expect(part(actPage, "payout")).toContainText(/Paid.*You take home\$500/);
   await expect(timeline(actPage)).toContainText(
     /Cancelled.*by Lakeside Events.*The marquee flooded/,
@@ -47,11 +45,11 @@ test("a quote that changed while it was on screen must be confirmed again", asyn
   const { organizer, booking, path } = await newBooking(market);
   await market.goTo(booking.freeCancellationUntil, -2 * MINUTE);
   const page = await openAs(organizer, `${path}?do=cancel`);
-  await expect(sheet(page)).toContainText("Refund to Lakeside Events$1,050");
+  await expect(sheet(page)).toContainText("Your refund$1,050");
 
   await market.goTo(booking.freeCancellationUntil, MINUTE);
   await tap(sheet(page), "Cancel booking");
-  await expect(sheet(page)).toContainText(/The amounts have changed.*Lakeside Events\$550/);
+  await expect(sheet(page)).toContainText(/The amounts have changed.*Your refund\$550/);
   expect((await organizer.get(`/bookings/${booking.id}`)).status).toBe("confirmed");
   await tap(sheet(page), "Cancel booking");
   await expect(part(page, "refund")).toContainText("$550");
@@ -139,4 +137,17 @@ test("bookings are grouped, searched across groups, and shown on a calendar", as
   await expect(cards).toHaveText([/Harbor Gala/]);
   await cards.click();
   await expect(text(page, "Confirmed and paid for")).toBeVisible();
+});
+
+test("asked whether the act performed, an organizer can report a problem instead", async ({
+  market,
+  openAs,
+}) => {
+  const { organizer, booking, path } = await newBooking(market);
+  await market.goTo(booking.endAt);
+  const page = await openAs(organizer, `${path}?do=confirm-performed`);
+  await tap(sheet(page), "Report a problem");
+  await fill(sheet(page), { "What went wrong?": "Nobody came." });
+  await tap(sheet(page), "Send report");
+  await expect(text(page, "On hold with support")).toBeVisible();
 });

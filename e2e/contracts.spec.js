@@ -150,3 +150,16 @@ test("the contract and the invoice print with their signatures, and users' text 
   await expect(printed(page)).toContainText(HOSTILE);
   await expect(printed(page).locator("img")).toHaveCount(0);
 });
+
+test("the act is told what is the organizer's: the language, the free cancellation and the invoice", async ({
+  market,
+  openAs,
+}) => {
+  const [organizer, act] = [await market.organizer(), await market.talent()];
+  await organizer.patch("/me", { language: "es" });
+  const { id } = await market.book({ organizer, act });
+  const page = await openAs(act, `/booking/${id}`);
+  await expect(text(page, "Billed to Lakeside Events")).toBeVisible();
+  await tap(page, /The organizer can cancel free until/);
+  await expect(text(page, "This contract is in Spanish")).toBeVisible();
+});

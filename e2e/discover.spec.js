@@ -43,7 +43,7 @@ test("acceptance check 2: a gig 80 km away is not in the Discover of an act with
   const act = await market.talent({ travelRadiusKm: 50, profile: FEES });
   const page = await openAs(act, "/discover", IN_KILOMETRES);
   await expectGigs(page, ["Near Fair"]);
-  await expect(cards(page)).toContainText(/85.*25 km.*Your category.*In your range.*Date free/);
+  await expect(cards(page)).toContainText(/85.*25\skm.*Your category.*In your range.*Date free/);
   await expectAccessible(page);
 });
 
@@ -196,7 +196,7 @@ test("All talent shows a gig once, with the acts that suit it", async ({ market,
   await agent.put(`/talent/${busy.talentId}/availability`, { firstDay, lastDay, blocked: true });
   const page = await openAs(agent, "/discover");
   await expectGigs(page, ["Gala"]);
-  await expect(cards(page)).toContainText(/BandVelvet HourCopper Brass · blocked$/);
+  await expect(cards(page)).toContainText(/BandVelvet HourBlocked · Copper Brass$/);
 });
 
 test("scrolling loads further pages, down to the last gig", async ({ market, openAs }) => {

@@ -17,7 +17,7 @@ const ESSENTIALS = { Title: "Harbor Gala", Venue: "Pier Hall", From: "1,500", "U
 async function publish(page, organizer) {
   await tap(page, "Publish gig");
   await expect(page.getByTestId("slots").filter({ visible: true })).toBeVisible();
-  return (await organizer.get("/gigs")).items[0];
+  return (await organizer.get("/gigs")).items.at(-1);
 }
 
 test("a gig is posted in venue time, and its draft survives leaving", async ({
@@ -154,4 +154,26 @@ test("a gig opens with what its row knew, and asks for its bids without waiting"
   await text(page, gig.title).click();
   await bidsRequest;
   await expect(page.getByRole("heading", { name: gig.title })).toBeVisible();
+});
+
+test("a gig with a booked act is edited without its time, place or currency", async ({
+  market,
+  openAs,
+}) => {
+  const organizer = await market.organizer();
+  const { gigId } = await market.book({ organizer, act: await market.talent(), to: "draft" });
+  const { startAt, venueName, lat, currency } = await organizer.get(`/gigs/${gigId}`);
+  const page = await openAs(organizer, `/gig/${gigId}/edit`);
+  await fill(page, { Title: "Renamed" });
+  for (const label of ["Venue", "Start time", "Latitude"])
+    await expect(field(page, label)).toHaveCount(0);
+  await tap(page, "Save changes");
+  await expect(text(page, "Gig saved")).toBeVisible();
+  expect(await organizer.get(`/gigs/${gigId}`)).toMatchObject({
+    title: "Renamed",
+    startAt,
+    venueName,
+    lat,
+    currency,
+  });
 });

@@ -6,7 +6,8 @@ import { button, expect, expectAccessible, tap, test, text } from "./support/ind
 test("Home tells a new user of each role what to do first", async ({ market, openAs }) => {
   const firstSteps = [
     [await market.talent({ account: null }), /Publish your profile/, "Find gigs"],
-    [await market.representative(), /Add your first act/, "Find gigs"],
+    [await market.representative(), /Add your first act/, "Add talent"],
+    [await market.organizer(), /Post your first gig/, "Post a gig"],
     [await market.organizer({ card: null }), /Save a card/, "Post a gig"],
   ];
   for (const [person, step, action] of firstSteps) {

@@ -1,4 +1,4 @@
-import { confirmWith, expect, field, fill, tap, test, text } from "./support/index.js";
+import { confirmWith, expect, field, fill, fromDrawer, tap, test, text } from "./support/index.js";
 
 async function swipe(page, fromX, toX) {
   await page.mouse.move(fromX, 700);
@@ -25,8 +25,28 @@ test("a sheet asks before typed text is thrown away", async ({ market, openAs })
   await tap(page, "Close");
   await confirmWith(page, "Keep editing");
   await expect(field(page, "Organization name")).toHaveValue("Harbor Foundation");
+  await page.keyboard.press("Escape");
+  await expect(page.getByRole("alertdialog")).toBeVisible();
+  await page.keyboard.press("Escape");
+  await expect(page.getByRole("alertdialog")).toHaveCount(0);
   await tap(page, "Close");
   await confirmWith(page, "Discard");
   await expect(page.getByRole("dialog")).toBeHidden();
   await expect(text(page, "Lakeside Events")).toBeVisible();
+});
+
+test("on a wide screen, Escape or a click beside the column dismisses a question", async ({
+  market,
+  openAs,
+}) => {
+  const page = await openAs(await market.organizer(), "/", {
+    viewport: { width: 1280, height: 800 },
+  });
+  for (const dismiss of [() => page.keyboard.press("Escape"), () => page.mouse.click(40, 400)]) {
+    await page.goto("/home");
+    await fromDrawer(page, "Sign out");
+    await expect(page.getByRole("alertdialog")).toBeVisible();
+    await dismiss();
+    await expect(page.getByRole("alertdialog")).toHaveCount(0);
+  }
 });

@@ -62,10 +62,10 @@ test("a representative creates a first act, and can close the app halfway", asyn
 
   await describeAct(page);
   await fill(page, { "Your commission": "51" });
-  await tap(page, "Add act");
+  await tap(page, "Add to roster");
   await expect(text(page, "Enter 50 or less.")).toBeVisible();
   await fill(page, { "Your commission": "12,5" });
-  await tap(page, "Add act");
+  await tap(page, "Add to roster");
   await fill(page, { "Account number": "000123456789" });
   await tap(page, "Save account");
   await tap(page, "Open menu");

@@ -174,7 +174,7 @@ test("an organizer finds their invoices, and adds and removes cards", async ({
 }) => {
   const { organizer } = await newBooking(market);
   const page = await openAs(organizer, "/payments");
-  await expect(part(page, "invoice-card")).toContainText(/INV-0001.*Paid.*\$1,050/);
+  await expect(part(page, "invoice-card")).toContainText(/INV-0001.*\$1,050Paid/);
 
   await tap(page, "Cards", "tab");
   await tap(page, "Add a card");
@@ -184,4 +184,19 @@ test("an organizer finds their invoices, and adds and removes cards", async ({
   await confirmWith(page, "Remove");
   await expect(text(page, /^Card ending in 4242/)).toBeHidden();
   expect((await organizer.get("/me/cards")).items).toMatchObject([{ last4: "0002" }]);
+});
+
+test("no card number is asked for until it is known whether payments are a test", async ({
+  market,
+  openAs,
+}) => {
+  const page = await openAs(await market.organizer({ card: null }), "/");
+  await page.route("**/api/config", (route) => route.fulfill({ status: 503, json: {} }));
+  await page.goto("/payments?tab=cards");
+  await tap(page, "Add a card");
+  await expect(sheet(page)).toContainText("This didn't load");
+  await expect(sheet(page).getByRole("textbox")).toHaveCount(0);
+  await page.unroute("**/api/config");
+  await tap(sheet(page), "Try again");
+  await expect(sheet(page)).toContainText(/Test payments.*Card number/s);
 });

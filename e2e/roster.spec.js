@@ -103,7 +103,7 @@ test("an act joins by invitation, and approves a higher rate", async ({ market, 
   await tap(agents, /Commission, 12.5%/);
   await fill(agents, { "Your commission": "15" });
   await tap(agents, "Ask for approval");
-  await expect(text(agents, "15% is waiting for the owner's approval")).toBeVisible();
+  await expect(text(agents, "15% is waiting for the performer's approval")).toBeVisible();
   await tap(owners, "Approve 15%");
   await expect(text(agents, "Commission, 15%")).toBeVisible();
   await expectAccessible(agents);
@@ -118,7 +118,7 @@ test("a performer takes over a managed act from its link, and is then removed", 
   await fill(agents, { "Stage name": "Copper Brass" });
   await chooseCity(agents, "Austin", "Home city");
   await tap(agents, "Band", "checkbox");
-  await tap(agents, "Add act");
+  await tap(agents, "Add to roster");
   await tap(agents, "Publish");
   await tap(agents, "Create a claim code");
   const code = await agents.getByTestId("invite-code").innerText();
@@ -187,4 +187,10 @@ test("the calendar marks a clash, and its feed lasts until it is revoked", async
   await confirmWith(page, "Revoke link");
   await expect(button(page, "Create a private link")).toBeVisible();
   expect((await fetch(address)).status).toBe(404);
+});
+
+test("a dead invitation leads to entering another code", async ({ market, openAs }) => {
+  const page = await openAs(await market.talent(), "/invite/AAAA-AAAA");
+  await tap(page, "Enter another code");
+  await expect(button(page, "Check code")).toBeVisible();
 });

@@ -45,7 +45,7 @@ export function doubleText() {
     const { allowFontScaling = true, maxFontSizeMultiplier = 2 } = fiber?.memoizedProps ?? {};
     return allowFontScaling ? maxFontSizeMultiplier : 1;
   }
-  const sized = [...document.querySelectorAll("[dir=auto]")].map((node) => {
+  const sized = [...document.querySelectorAll("[dir=auto], [dir=auto] span")].map((node) => {
     const { fontSize, lineHeight } = getComputedStyle(node);
     return [node, scaleOf(node) * parseFloat(fontSize), scaleOf(node) * parseFloat(lineHeight)];
   });

@@ -8,11 +8,14 @@ import { useServerConfig } from "./useServerConfig";
 
 export function useDocuments() {
   const { t } = useTranslation("contracts");
-  const wording = { t, format: useFormat(), testPayments: useServerConfig().testPayments };
-  const share = (document) =>
-    sharePdf(document).catch(() => showToast(t("pdf.failed"), { tone: "failed" }));
+  const { testPayments } = useServerConfig();
+  const wording = { t, format: useFormat(), testPayments };
+  const fail = () => showToast(t("pdf.failed"), { tone: "failed" });
+  const share = (document) => sharePdf(document).catch(fail);
   return {
     shareContract: (booking) => share(contractDocument(booking, wording)),
-    shareInvoice: (invoice) => share(invoiceDocument(invoice, wording)),
+    // A test invoice that did not say so would pass for a real one.
+    shareInvoice: (invoice) =>
+      testPayments === null ? fail() : share(invoiceDocument(invoice, wording)),
   };
 }

@@ -5,6 +5,7 @@ import { askToConfirm } from "../lib/overlays";
 import { offerApi } from "../services/offerApi";
 import { useCommand } from "./useCommand";
 import { useFormat } from "./useFormat";
+import { useUser } from "./useUser";
 
 /** The commands on an offer that only need confirming, each as a button's `onPress` and `busy`. */
 export function useOfferCommands(offer, effectOfAccepting) {
@@ -23,6 +24,7 @@ export function useOfferCommands(offer, effectOfAccepting) {
   });
 
   const wording = {
+    context: useUser().role,
     act: offer.talent.stageName,
     organizer: offer.organizer.name,
     amount: format.money(amount, offer.currency),

@@ -5,3 +5,5 @@ export const noFocusRing = null;
 
 export const textBox = null;
 export const growWithText = null;
+
+export const showsSidewaysScrollbar = false;

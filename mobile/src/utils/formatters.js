@@ -6,7 +6,8 @@ import { clockText, dayText, hoursText, momentText } from "@talent-booking/domai
 const MILE_REGIONS = ["US", "GB", "LR", "MM"];
 
 function roughSpan(milliseconds) {
-  if (milliseconds >= 2 * DAY) return ["days", Math.floor(milliseconds / DAY)];
+  // An hour's grace, so that three days chosen a moment ago do not read as two.
+  if (milliseconds >= 2 * DAY) return ["days", Math.floor((milliseconds + HOUR) / DAY)];
   if (milliseconds >= HOUR) return ["hours", Math.floor(milliseconds / HOUR)];
   return ["minutes", Math.max(1, Math.floor(milliseconds / MINUTE))];
 }
@@ -50,7 +51,8 @@ export function createFormatters({ language, region, deviceZone, t }) {
       if (elapsed < MINUTE) return t("time.justNow");
       return elapsed < 7 * DAY ? spanText("ago", elapsed) : day(instant);
     },
-    distance: (km) => `${numbers.format(Math.round(km / distanceUnit.km))} ${distanceUnit.name}`,
+    distance: (km) =>
+      `${numbers.format(Math.round(km / distanceUnit.km))}\u00a0${distanceUnit.name}`,
     categories: (categories) => categories.map((name) => t(`category:${name}`)).join(", "),
   };
 }

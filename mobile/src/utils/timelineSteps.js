@@ -60,6 +60,7 @@ export function timelineSteps(booking, { inFull, user, t, format }) {
   }
 
   const start = format.moment(booking.performanceAt, timeZone);
+  const hasFailed = booking.payout?.status === "failed";
   const notesOnCurrent = {
     contract:
       booking.status === "draft"
@@ -67,11 +68,12 @@ export function timelineSteps(booking, { inFull, user, t, format }) {
         : signatures.map((event) => say("signedOn", { byline: byline(event) })),
     payment: [say("due", { start })],
     performance: [start],
+    payout: hasFailed ? [t("status:payout.failed")] : [],
   };
   const ahead = (STEPS_AHEAD[booking.status] ?? []).map((step, index) => ({
     title: say(`steps.${step}`, { version }),
     notes: (index === 0 && notesOnCurrent[step]) || [],
-    state: index === 0 ? "current" : "ahead",
+    state: index > 0 ? "ahead" : hasFailed ? "stopped" : "current",
   }));
 
   return [...timeline.flatMap(inFull ? happened : summarized), ...ahead];

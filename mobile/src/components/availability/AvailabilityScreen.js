@@ -8,7 +8,7 @@ import { useRecord } from "../../hooks/useRecord";
 import { showToast } from "../../lib/overlays";
 import { availabilityApi } from "../../services/availabilityApi";
 import { includesDay, rangeText, todayIn } from "../../utils/dayRanges";
-import { AppText, QueryBoundary, Row, Screen, Tag } from "../ui";
+import { AppText, DetailSkeleton, QueryBoundary, Row, Screen, Tag } from "../ui";
 import BusyDays, { BUSY_TONES } from "./BusyDays";
 import RangeActions from "./RangeActions";
 import RangeCalendar from "./RangeCalendar";
@@ -41,7 +41,7 @@ export default function AvailabilityScreen() {
       refreshable
       footer={range && <RangeActions range={range} blocked={query.data.blocked} change={change} />}
     >
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<DetailSkeleton lead="month" />}>
         {(availability) => (
           <>
             <RangeCalendar

@@ -1,17 +1,21 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { obstacleOf } from "../../hooks/useBidForm";
 import { ChoiceChips, FieldFrame, SearchBox } from "../ui";
 
 const ACTS_SHOWN = 6;
 
-/** The best matches, and a search for the rest of a long roster. */
+/** The best matches that can still bid, and a search for the rest of a long roster. */
 export default function BidAsChips({ acts, chosen, onChange }) {
   const { t } = useTranslation("bids");
   const [search, setSearch] = useState("");
-  const matches = acts
+  const ordered = [...acts.filter((act) => !obstacleOf(act)), ...acts.filter(obstacleOf)];
+  const labelOf = (act) =>
+    t(`discover:roster.${obstacleOf(act) ? act.bid.status : "free"}`, { act: act.stageName });
+  const matches = ordered
     .filter(({ stageName }) => stageName.toLowerCase().includes(search.trim().toLowerCase()))
     .slice(0, ACTS_SHOWN);
-  const shown = acts.filter((act) => matches.includes(act) || chosen.includes(act));
+  const shown = ordered.filter((act) => matches.includes(act) || chosen.includes(act));
   return (
     <FieldFrame hint={acts.length > 1 && chosen.length < 2 && t("form.bidAsHint")}>
       {acts.length > ACTS_SHOWN ? (
@@ -20,7 +24,7 @@ export default function BidAsChips({ acts, chosen, onChange }) {
       <ChoiceChips
         multiple
         label={t("form.bidAs")}
-        options={shown.map(({ id, stageName }) => ({ value: id, label: stageName }))}
+        options={shown.map((act) => ({ value: act.id, label: labelOf(act) }))}
         value={chosen.map(({ id }) => id)}
         onChange={onChange}
       />

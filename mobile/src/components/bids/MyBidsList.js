@@ -2,6 +2,7 @@ import Gavel from "lucide-react-native/icons/gavel";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useActingFor } from "../../hooks/useActingFor";
+import { useFindWork } from "../../hooks/useFindWork";
 import { useFormat } from "../../hooks/useFormat";
 import { usePaged } from "../../hooks/usePaged";
 import { useUser } from "../../hooks/useUser";
@@ -17,6 +18,7 @@ const FILTERS = { all: {}, pending: { status: "pending" }, answered: { answered:
 export default function MyBidsList() {
   const { t } = useTranslation("bids");
   const format = useFormat();
+  const findWork = useFindWork();
   const namesAct = useUser().role === "representative";
   const { talentId } = useActingFor();
   const [filter, setFilter] = useState("all");
@@ -42,7 +44,7 @@ export default function MyBidsList() {
             icon={Gavel}
             title={t(`mine.none.${filter}`)}
             message={t("mine.noneHint")}
-            action={{ label: t("mine.findGigs"), onPress: () => openScreen("/discover") }}
+            action={findWork}
           />
         }
         renderItem={(bid) => (

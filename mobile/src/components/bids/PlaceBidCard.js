@@ -19,7 +19,7 @@ export default function PlaceBidCard({ gig, bidding: { form, chosen, bidders, ch
     return <Banner icon={Users} message={t("form.noActs")} action={action} />;
   }
   return (
-    <Card label={t(hasRoster ? "form.bidAs" : "form.yourBid")}>
+    <Card title={t(hasRoster ? "form.bidAs" : "form.yourBid")}>
       <Form form={form}>
         {hasRoster ? <BidAsChips acts={gig.acts} chosen={chosen} onChange={choose} /> : null}
         {chosen.map((act, index) => (

@@ -10,18 +10,21 @@ export default function TakeHomeLines({ amount, currency, commissionPct, actName
   const { t } = useTranslation("bids");
   const format = useFormat();
   const isOwnAct = useUser().role === "talent";
+  const hasAmount = Number.isInteger(amount);
   const { commission, net } = splitCharge({
-    fee: Number.isInteger(amount) ? amount : 0,
+    fee: hasAmount ? amount : 0,
     commissionBp: toBasisPoints(commissionPct),
   });
+  const blank = hasAmount ? null : { text: "—", sign: null };
   const label = t("money.commission", { rate: format.percent(commissionPct) });
   return (
     <MoneyLines
       currency={currency}
-      lines={[...lines, commissionPct > 0 && { label, amount: commission, sign: "-" }]}
+      lines={[...lines, commissionPct > 0 && { label, amount: commission, sign: "-", ...blank }]}
       total={{
         label: t(isOwnAct ? "money.youTakeHome" : "money.takesHome", { act: actName }),
         amount: net,
+        ...blank,
       }}
     />
   );

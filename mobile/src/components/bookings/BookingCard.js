@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
 import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
-import { nextMoveOf } from "../../utils/bookingSituation";
+import { nextMoveOf, situationOf } from "../../utils/bookingSituation";
 import { ListCard, Row, StatusPill, Tag } from "../ui";
 
 /** A row of GET /bookings, which opens its booking. */
@@ -14,6 +14,7 @@ export default function BookingCard({ booking }) {
   const { performanceAt, endAt, timeZone, warnings } = booking;
   const party = useUser().role === "talent" ? booking.organizer.name : booking.talent.stageName;
   const move = nextMoveOf(booking);
+  const awaitsOrganizer = situationOf(booking) === "started";
   return (
     <ListCard
       testID="booking-card"
@@ -27,9 +28,10 @@ export default function BookingCard({ booking }) {
       amount={format.money(booking.fee, booking.currency)}
       onPress={() => openScreen(`/booking/${booking.id}`)}
     >
-      {move || warnings.length > 0 ? (
+      {move || awaitsOrganizer || warnings.length > 0 ? (
         <Row wrap gap={6}>
           {move ? <Tag tone="info" label={t(`situations.${move}.title`)} /> : null}
+          {awaitsOrganizer ? <Tag tone="waiting" label={t("awaitsOrganizer")} /> : null}
           {warnings.length > 0 ? <Tag tone="waiting" label={t("overlap")} /> : null}
         </Row>
       ) : null}

@@ -12,7 +12,7 @@ import TurnBanner from "./TurnBanner";
 export default function BookingDetails({ booking, query, onStart }) {
   return (
     <>
-      <TurnBanner booking={booking} />
+      {booking.payout?.status === "failed" ? null : <TurnBanner booking={booking} />}
       <BookingWarnings booking={booking} />
       {booking.payout ? <PayoutPrompt payout={booking.payout} /> : null}
       {booking.contract ? (

@@ -8,7 +8,7 @@ import { useCards, usePayoutAccounts } from "../../hooks/usePaymentMethods";
 import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
 import { findListedRow } from "../../utils/findListedRow";
-import { QueryBoundary, Screen } from "../ui";
+import { DetailSkeleton, QueryBoundary, Screen } from "../ui";
 import { hasContent } from "../ui/QueryBoundary";
 import BookingDetails from "./BookingDetails";
 import BookingFooter from "./BookingFooter";
@@ -63,10 +63,12 @@ export default function BookingScreen() {
       menu={menu}
       footer={booking && <BookingFooter booking={booking} onStart={start} />}
     >
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<DetailSkeleton lead="banner" />}>
         {() => <BookingDetails booking={booking} query={query} onStart={start} />}
       </QueryBoundary>
-      {TaskSheet ? <TaskSheet booking={booking} onClose={() => setTask(null)} /> : null}
+      {TaskSheet ? (
+        <TaskSheet booking={booking} onStart={start} onClose={() => setTask(null)} />
+      ) : null}
     </Screen>
   );
 }

@@ -43,7 +43,7 @@ export default function CancelSheet({ booking, onClose }) {
         </>
       }
     >
-      <QueryBoundary query={quote} skeleton={<Spinner />}>
+      <QueryBoundary query={quote} compact skeleton={<Spinner />}>
         {(shares) => <CancellationQuote booking={booking} quote={shares} />}
       </QueryBoundary>
       <Form form={form}>

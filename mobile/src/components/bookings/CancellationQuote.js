@@ -15,6 +15,7 @@ function ruleBehind({ charge, award }, role) {
 export default function CancellationQuote({ booking, quote }) {
   const { t } = useTranslation("bookings");
   const format = useFormat();
+  const { role } = useUser();
   const [firstRefund] = useState(quote.refund);
   return (
     <>
@@ -28,7 +29,8 @@ export default function CancellationQuote({ booking, quote }) {
         />
       )}
       <AppText>
-        {t(`cancel.${ruleBehind(quote, useUser().role)}`, {
+        {t(`cancel.${ruleBehind(quote, role)}`, {
+          context: role,
           until: format.moment(booking.freeCancellationUntil, booking.timeZone),
           percent: format.percent(booking.contract.cancelFeePct),
         })}

@@ -6,10 +6,11 @@ import EarningsLines from "./EarningsLines";
 export default function EarningsCard({ booking }) {
   const { t } = useTranslation("payments");
   const { money, payout } = booking;
+  const outlook = booking.status === "disputed" ? "ifReleased" : "afterPerforming";
   return (
     <Card
       testID="payout"
-      label={t(payout ? "payout" : "afterPerforming")}
+      label={t(payout ? "payout" : outlook)}
       right={payout && <StatusPill kind="payout" status={payout.status} />}
     >
       <EarningsLines

@@ -14,7 +14,7 @@ export default function EventCard({ booking }) {
   const { role } = useUser();
   const { talent, organizer, performanceAt, timeZone } = booking;
   return (
-    <Card label={t("event.title")} right={<StatusPill kind="booking" status={booking.status} />}>
+    <Card label={t("booking")} right={<StatusPill kind="booking" status={booking.status} />}>
       <AppText variant="strong">{booking.title}</AppText>
       <Facts
         items={[

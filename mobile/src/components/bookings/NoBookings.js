@@ -1,15 +1,13 @@
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Search from "lucide-react-native/icons/search";
 import { useTranslation } from "react-i18next";
-import { useUser } from "../../hooks/useUser";
-import { openScreen } from "../../lib/navigation";
+import { useFindWork } from "../../hooks/useFindWork";
 import { EmptyNotice } from "../ui";
 
 /** `reason` is a group of bookings, "search" or "calendar". */
 export default function NoBookings({ reason, compact }) {
   const { t } = useTranslation("bookings");
-  const [label, path] =
-    useUser().role === "organizer" ? ["postGig", "/gig/new"] : ["findGigs", "/discover"];
+  const findWork = useFindWork();
   const isNarrowed = reason === "search" || reason === "calendar";
   return (
     <EmptyNotice
@@ -17,7 +15,7 @@ export default function NoBookings({ reason, compact }) {
       icon={reason === "search" ? Search : CalendarCheck}
       title={t(`empty.${reason}.title`)}
       message={t(`empty.${reason}.message`)}
-      action={!isNarrowed && { label: t(`empty.${label}`), onPress: () => openScreen(path) }}
+      action={!isNarrowed && findWork}
     />
   );
 }

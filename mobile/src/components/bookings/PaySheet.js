@@ -78,7 +78,7 @@ export default function PaySheet({ booking, onClose }) {
           message={t("pay.declinedHint")}
         />
       ) : null}
-      <QueryBoundary query={cards} skeleton={<Spinner />}>
+      <QueryBoundary query={cards} compact skeleton={<Spinner />}>
         {() => (
           <>
             {saved.length > 0 ? (

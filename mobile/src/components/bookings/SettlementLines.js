@@ -1,9 +1,11 @@
 import { useTranslation } from "react-i18next";
+import { useUser } from "../../hooks/useUser";
 import { MoneyLines } from "../ui";
 
 /** How a charge divides between the act, the platform and the organizer's refund. */
 export default function SettlementLines({ booking, shares }) {
   const { t } = useTranslation("payments");
+  const { role } = useUser();
   const { charge, award, platform, refund } = shares;
   return (
     <MoneyLines
@@ -17,7 +19,10 @@ export default function SettlementLines({ booking, shares }) {
         },
         platform > 0 && { label: t("lines.toPlatform"), amount: platform, sign: "-" },
       ]}
-      total={{ label: t("lines.refundTo", { organizer: booking.organizer.name }), amount: refund }}
+      total={{
+        label: t("lines.refundTo", { context: role, organizer: booking.organizer.name }),
+        amount: refund,
+      }}
     />
   );
 }

@@ -32,9 +32,11 @@ const LOOKS = {
 export default function TurnBanner({ booking }) {
   const { t } = useTranslation("bookings");
   const format = useFormat();
+  const user = useUser();
   const situation = situationOf(booking);
   const values = {
-    other: otherPartyOf(booking, useUser()),
+    context: user.role,
+    other: otherPartyOf(booking, user),
     organizer: booking.organizer.name,
     act: booking.talent.stageName,
     version: booking.contractVersion,

@@ -2,13 +2,14 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
 import Rss from "lucide-react-native/icons/rss";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { space } from "../../constants/tokens";
 import { useActColors } from "../../hooks/useActColors";
 import { useActingFor } from "../../hooks/useActingFor";
 import { useCalendar } from "../../hooks/useCalendar";
+import { useFindWork } from "../../hooks/useFindWork";
 import { useFormat } from "../../hooks/useFormat";
 import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
@@ -22,6 +23,7 @@ import {
   SectionLabel,
   Segmented,
 } from "../ui";
+import { didNotLoad } from "../ui/QueryBoundary";
 import EntryCard from "./EntryCard";
 import EntryMark from "./EntryMark";
 import FeedSheet from "./FeedSheet";
@@ -58,8 +60,15 @@ export default function CalendarPane({ firstActId = null, ...frame }) {
   const [isSubscribing, setSubscribing] = useState(false);
   const calendar = useCalendar(talentId);
   const { query, view, day, clashCount, onlyClashes } = calendar;
-  const isUnknown = !query.data && (query.isError || query.isPaused);
   const name = talentId ? acts.find(({ id }) => id === talentId)?.stageName : t("common:allTalent");
+  const findWork = useFindWork();
+
+  // On a short screen a chosen day's entries would appear below the fold.
+  const list = useRef(null);
+  const isShort = useWindowDimensions().height < 720;
+  useEffect(() => {
+    if (day && isShort) list.current.scrollToOffset({ offset: ownActId ? 60 : 110 });
+  }, [day, isShort, ownActId]);
 
   const header = (
     <>
@@ -70,8 +79,13 @@ export default function CalendarPane({ firstActId = null, ...frame }) {
         options={["month", "agenda"].map((value) => ({ value, label: t(`views.${value}`) }))}
       />
       {ownActId ? null : <ActChips value={talentId} onChange={setTalentId} />}
-      {view === "month" && isUnknown ? (
-        <Banner tone="waiting" icon={TriangleAlert} message={t("notLoaded")} />
+      {view === "month" && didNotLoad(query) ? (
+        <Banner
+          tone="waiting"
+          icon={TriangleAlert}
+          message={t("notLoaded")}
+          action={{ label: t("common:retry"), onPress: () => query.refetch() }}
+        />
       ) : null}
       {view === "month" ? <MonthView calendar={calendar} /> : null}
       {clashCount > 0 ? (
@@ -113,6 +127,7 @@ export default function CalendarPane({ firstActId = null, ...frame }) {
   return (
     <Screen subtitle={name} {...frame} scroll={false} footer={footer}>
       <PagedList
+        listRef={list}
         query={query}
         items={calendar.rows}
         gap={8}
@@ -131,6 +146,7 @@ export default function CalendarPane({ firstActId = null, ...frame }) {
             icon={CalendarDays}
             title={t(`empty.${day ? "day" : view}`, { day: day && format.date(day) })}
             message={t("empty.message")}
+            action={findWork}
           />
         }
       />

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useFormat } from "../../hooks/useFormat";
 import { useUser } from "../../hooks/useUser";
+import { isTextLarge } from "../../lib/largeText";
 import { openScreen } from "../../lib/navigation";
 import { Column, ListCard, StatusPill, Tag } from "../ui";
 import EntryMark from "./EntryMark";
@@ -50,5 +51,5 @@ export default function EntryCard({ entry, color }) {
 }
 
 const styles = StyleSheet.create({
-  tags: { alignItems: "flex-end" },
+  tags: { alignItems: isTextLarge ? "flex-start" : "flex-end" },
 });

@@ -64,7 +64,7 @@ export default function FeedSheet({ talentId, name, onClose }) {
   return (
     <Sheet title={t("feed.title")} subtitle={name} onClose={onClose}>
       <AppText>{t("feed.explanation")}</AppText>
-      <QueryBoundary query={feeds} skeleton={<Spinner />}>
+      <QueryBoundary query={feeds} compact skeleton={<Spinner />}>
         {({ items }) => {
           const feed = items.find((item) => item.talentId === talentId);
           return feed ? (

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { colors, tones } from "../../constants/tokens";
 import { useActColors } from "../../hooks/useActColors";
-import { AppText, MonthCalendar, Row } from "../ui";
+import { AppText, MonthCalendar, Row, Spinner } from "../ui";
 import EntryMark, { markStyle } from "./EntryMark";
 
 const KINDS = ["confirmed", "pending", "blocked"];
@@ -38,14 +38,21 @@ export default function MonthView({ calendar }) {
         onSelect={calendar.toggleDay}
         onMonthChange={calendar.setMonth}
       />
-      <Row wrap gap={16} rowGap={4} style={styles.key}>
-        {key.map(({ label, ...mark }) => (
-          <Row key={label} gap={6}>
-            <EntryMark {...mark} />
-            <AppText variant="caption">{label}</AppText>
-          </Row>
-        ))}
-      </Row>
+      {calendar.query.isLoading ? (
+        <Row style={styles.key}>
+          <Spinner />
+          <AppText variant="caption">{t("common:loading")}</AppText>
+        </Row>
+      ) : (
+        <Row wrap gap={10} rowGap={4} style={styles.key}>
+          {key.map(({ label, ...mark }) => (
+            <Row key={label} gap={4}>
+              <EntryMark {...mark} />
+              <AppText variant="caption">{label}</AppText>
+            </Row>
+          ))}
+        </Row>
+      )}
     </>
   );
 }

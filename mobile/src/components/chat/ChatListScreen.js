@@ -1,6 +1,7 @@
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useTranslation } from "react-i18next";
 import { useActingFor } from "../../hooks/useActingFor";
+import { useFindWork } from "../../hooks/useFindWork";
 import { usePaged } from "../../hooks/usePaged";
 import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
@@ -15,10 +16,11 @@ export default function ChatListScreen() {
   const threads = usePaged(["threads", talentId], (cursor) =>
     chatApi.threads({ talentId, cursor }),
   );
+  const findWork = useFindWork();
   const action =
     role === "organizer"
       ? { label: t("findTalent"), onPress: () => openScreen("/talent") }
-      : { label: t("findGigs"), onPress: () => openScreen("/discover") };
+      : findWork;
 
   return (
     <Screen

@@ -17,6 +17,13 @@ function KeyboardRoom() {
 /** `messages` run newest first, and are drawn from the foot. FlashList 2.0 cannot be inverted. */
 export default function MessageList({ query, messages, below, empty, ref }) {
   const { t } = useTranslation("chat");
+  if (messages.length === 0 && query.isLoading) {
+    return (
+      <View style={[styles.content, styles.fromFoot]}>
+        <QueryBoundary query={query} skeleton={<MessagesSkeleton />} />
+      </View>
+    );
+  }
   if (messages.length === 0) {
     return (
       <ScreenBody>
@@ -57,5 +64,6 @@ export default function MessageList({ query, messages, below, empty, ref }) {
 }
 
 const styles = StyleSheet.create({
+  fromFoot: { flex: 1, justifyContent: "flex-end" },
   content: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

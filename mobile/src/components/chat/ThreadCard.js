@@ -5,6 +5,7 @@ import { colors } from "../../constants/tokens";
 import { useFormat } from "../../hooks/useFormat";
 import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
+import { textScale } from "../../lib/textScale";
 import { selectQueue } from "../../store/chatQueue";
 import { AppText, Avatar, Card, Column, CountBadge, Row, Tag } from "../ui";
 import { threadLabels } from "./threadLabels";
@@ -29,13 +30,13 @@ export default function ThreadCard({ thread }) {
       <Row gap={12}>
         <Avatar name={name} photoUrl={photoUrl} />
         <Column gap={1} grow>
-          <Row>
-            <AppText variant="strong" numberOfLines={1} style={styles.grow}>
+          <Row wrap rowGap={0}>
+            <AppText variant="strong" numberOfLines={1} style={styles.name}>
               {name}
             </AppText>
             <AppText variant="caption">{format.ago(thread.activeAt)}</AppText>
           </Row>
-          <AppText variant="caption" numberOfLines={1}>
+          <AppText variant="caption" numberOfLines={2}>
             {about}
           </AppText>
           <Row style={styles.preview}>
@@ -63,6 +64,7 @@ export default function ThreadCard({ thread }) {
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 140 * textScale },
   preview: { marginTop: 3 },
   count: { minWidth: 22, minHeight: 22, backgroundColor: colors.accentText },
 });

@@ -27,7 +27,8 @@ export default function CancellationFields({ booking }) {
       <NumberField
         name="cancelWindowHours"
         label={t("terms.cancelWindowHours")}
-        unit={t("editor.hoursBefore")}
+        unit={t("editor.hours")}
+        hint={t("editor.windowHint")}
       />
       <PercentField name="cancelFeePct" label={t("terms.cancelFeePct")} />
       {rule ? <AppText variant="caption">{effectOf(rule)}</AppText> : null}

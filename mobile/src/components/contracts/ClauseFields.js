@@ -14,7 +14,7 @@ export default function ClauseFields() {
   const remove = (index) => field.onChange(clauses.filter((_, at) => at !== index));
 
   return (
-    <Card label={t("terms.clauses")}>
+    <Card title={t("terms.clauses")}>
       {clauses.length === 0 ? <AppText variant="caption">{t("editor.clausesHint")}</AppText> : null}
       {clauses.map((clause, index) => {
         const number = index + 1;

@@ -35,7 +35,7 @@ export default function ContractFooter({ booking }) {
       <Button
         grow={!mainAction}
         variant="outline"
-        label={t("bookings:actions.edit")}
+        label={t("edit")}
         onPress={() => openScreen(`/booking/${booking.id}/terms`)}
       />
       {mainAction ? <Button grow {...mainAction} /> : null}

@@ -1,4 +1,5 @@
 import Archive from "lucide-react-native/icons/archive";
+import Languages from "lucide-react-native/icons/languages";
 import { useTranslation } from "react-i18next";
 import BookingWarnings from "../bookings/BookingWarnings";
 import TurnBanner from "../bookings/TurnBanner";
@@ -6,7 +7,8 @@ import { Banner } from "../ui";
 import ChangesCard from "./ChangesCard";
 
 export default function ContractNotices({ booking, isEarlierVersion }) {
-  const { t } = useTranslation("contracts");
+  const { t, i18n } = useTranslation("contracts");
+  const { language } = booking.contract;
   const since = booking.changesSinceSigned;
   if (isEarlierVersion) {
     const title = t("replaced", { version: booking.contractVersion });
@@ -16,6 +18,9 @@ export default function ContractNotices({ booking, isEarlierVersion }) {
     <>
       <TurnBanner booking={booking} />
       <BookingWarnings booking={booking} />
+      {language && language !== i18n.language ? (
+        <Banner tone="over" icon={Languages} message={t(`writtenIn.${language}`)} />
+      ) : null}
       {since ? (
         <ChangesCard
           label={t("changes.sinceSigned", { version: since.version })}

@@ -5,7 +5,7 @@ import { useBooking } from "../../hooks/useBooking";
 import { useDocuments } from "../../hooks/useDocuments";
 import { useRecord } from "../../hooks/useRecord";
 import { bookingApi } from "../../services/bookingApi";
-import { IconButton, QueryBoundary, Screen } from "../ui";
+import { DetailSkeleton, IconButton, QueryBoundary, Screen } from "../ui";
 import { hasContent } from "../ui/QueryBoundary";
 import ContractFooter from "./ContractFooter";
 import ContractNotices from "./ContractNotices";
@@ -41,7 +41,7 @@ export default function ContractScreen() {
         !earlierVersion && booking?.actions.includes("edit") && <ContractFooter booking={booking} />
       }
     >
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<DetailSkeleton lead="banner" />}>
         {() => (
           <>
             <VersionChips

@@ -11,7 +11,7 @@ export default function FeeFields({ booking }) {
   const price = priceSchema.safeParse(useWatch()).data;
   return (
     <Card>
-      <Row gap={12} align="flex-start">
+      <Row wrap gap={12} align="flex-start">
         <MoneyField grow name="fee" label={t("terms.fee")} currency={booking.currency} />
         <PercentField grow name="depositPct" label={t("terms.depositPct")} />
       </Row>

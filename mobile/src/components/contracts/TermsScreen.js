@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useBooking } from "../../hooks/useBooking";
 import { useSavedTerms } from "../../hooks/useSavedTerms";
 import { useUser } from "../../hooks/useUser";
-import { QueryBoundary, Screen } from "../ui";
+import { FormSkeleton, QueryBoundary, Screen } from "../ui";
 import { hasContent } from "../ui/QueryBoundary";
 import TermsEditor from "./TermsEditor";
 
@@ -13,7 +13,7 @@ export default function TermsScreen() {
   if (hasContent(query)) return <TermsEditor booking={query.data} />;
   return (
     <Screen title={t("editor.title")}>
-      <QueryBoundary query={query} />
+      <QueryBoundary query={query} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

@@ -51,7 +51,7 @@ export default function DirectoryFilterSheet({ name, filters, onChange, onClose 
     cityId: <CityField label={label} onChoose={(city) => apply(city.id)} />,
     date: <ClockField name="date" mode="date" label={label} />,
     maxFee: (
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <MoneyField grow name="maxFee" label={label} currency={form.watch("currency")} />
         <CurrencyField />
       </Row>

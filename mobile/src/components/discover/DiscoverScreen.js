@@ -31,7 +31,7 @@ export default function DiscoverScreen() {
         <MatchList searcher={searcher} matches={matches} />
       ) : (
         <ScreenBody refreshable>
-          <QueryBoundary query={searcher.query} skeleton={<ListSkeleton avatar />}>
+          <QueryBoundary query={searcher.query} skeleton={<ListSkeleton avatar filters />}>
             {() => (
               <EmptyNotice
                 icon={Users}

@@ -7,7 +7,7 @@ import { usePaged } from "../../hooks/usePaged";
 import { useScopeName } from "../../hooks/useScopeName";
 import { useSearcher } from "../../hooks/useSearcher";
 import { discoverApi } from "../../services/discoverApi";
-import { EmptyNotice, PagedList, Screen, SubTabs } from "../ui";
+import { EmptyNotice, ListSkeleton, PagedList, Screen, SubTabs } from "../ui";
 import MatchCard from "./MatchCard";
 
 const ICONS = { saved: Bookmark, hidden: EyeOff };
@@ -30,6 +30,7 @@ export default function MarkedGigsScreen() {
     >
       <PagedList
         query={gigs}
+        skeleton={<ListSkeleton avatar />}
         renderItem={(gig) => <MatchCard gig={gig} searcher={searcher} />}
         empty={
           <EmptyNotice

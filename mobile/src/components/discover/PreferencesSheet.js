@@ -56,7 +56,7 @@ export default function PreferencesSheet({ act, onClose }) {
       <Form form={form}>
         <CityField label={t("preferences.homeCity")} />
         <RadiusField />
-        <Row align="flex-start">
+        <Row wrap align="flex-start">
           <MoneyField grow name="feeMin" label={t("preferences.feeMin")} currency={feeCurrency} />
           <MoneyField grow name="feeMax" label={t("preferences.feeMax")} currency={feeCurrency} />
         </Row>

@@ -5,14 +5,16 @@ const MOST_NAMED = 4;
 
 export const isAvailable = ({ availability, bidStatus }) => availability === "free" && !bidStatus;
 
-/** The acts that a gig suits: those that can bid first, then the others with what holds them. */
-export default function RosterTags({ gig, standings }) {
+/** The acts that a gig suits: the one whose score shows, those that can bid, then the others with what holds them. */
+export default function RosterTags({ gig, standings: [best, ...others] }) {
   const { t } = useTranslation("discover");
   const ordered = [
-    ...standings.filter(isAvailable),
-    ...standings.filter((act) => !isAvailable(act)),
-  ];
-  const unnamed = ordered.length - MOST_NAMED;
+    best,
+    ...others.filter(isAvailable),
+    ...others.filter((act) => !isAvailable(act)),
+  ].filter(Boolean);
+  const unnamed = ordered.slice(MOST_NAMED);
+  const bids = unnamed.filter(({ bidStatus }) => bidStatus).length;
   return (
     <>
       <Tag label={t(`category:${gig.category}`)} />
@@ -24,7 +26,14 @@ export default function RosterTags({ gig, standings }) {
           label={t(`roster.${bidStatus ?? availability}`, { act: stageName })}
         />
       ))}
-      {unnamed > 0 ? <Tag label={t("roster.more", { count: unnamed })} /> : null}
+      {unnamed.length > 0 ? (
+        <Tag
+          label={t(bids > 0 ? "roster.moreWithBids" : "roster.more", {
+            count: unnamed.length,
+            bids,
+          })}
+        />
+      ) : null}
     </>
   );
 }

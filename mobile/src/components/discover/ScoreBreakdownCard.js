@@ -5,6 +5,8 @@ import { StyleSheet } from "react-native";
 import { space } from "../../constants/tokens";
 import { useFormat } from "../../hooks/useFormat";
 import { useSearcher } from "../../hooks/useSearcher";
+import { isTextLarge } from "../../lib/largeText";
+import { textScale } from "../../lib/textScale";
 import { feeRangeText } from "../../utils/feeRangeText";
 import { AppText, Card, Column, Meter, Row, TextButton } from "../ui";
 import PreferencesSheet from "./PreferencesSheet";
@@ -42,7 +44,7 @@ export default function ScoreBreakdownCard({ gig, talentId }) {
         const points = Math.round(match.points[part]);
         return (
           <Column key={part} gap={2}>
-            <Row gap={space.md}>
+            <Row wrap gap={space.md} rowGap={0}>
               <AppText style={styles.name}>{t(`score.parts.${part}`)}</AppText>
               <Meter
                 label={t(`score.parts.${part}`)}
@@ -65,7 +67,7 @@ export default function ScoreBreakdownCard({ gig, talentId }) {
 }
 
 const styles = StyleSheet.create({
-  name: { minWidth: 100 },
+  name: { minWidth: isTextLarge ? "100%" : 100 },
   meter: { flex: 1 },
-  points: { minWidth: 46, textAlign: "right" },
+  points: { minWidth: 46 * textScale, textAlign: "right" },
 });

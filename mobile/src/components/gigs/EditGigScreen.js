@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useFreshRecord } from "../../hooks/useFreshRecord";
 import { gigApi } from "../../services/gigApi";
-import { EmptyNotice, QueryBoundary, Screen } from "../ui";
+import { EmptyNotice, FormSkeleton, QueryBoundary, Screen } from "../ui";
 import GigEditor from "./GigEditor";
 
 export default function EditGigScreen() {
@@ -12,7 +12,7 @@ export default function EditGigScreen() {
   if (query.data?.actions.includes("edit")) return <GigEditor gig={query.data} />;
   return (
     <Screen title={t("edit.title")}>
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<FormSkeleton />}>
         {() => <EmptyNotice title={t("edit.refused")} message={t("edit.refusedHint")} />}
       </QueryBoundary>
     </Screen>

@@ -12,6 +12,9 @@ export default function GigAboutCard({ gig }) {
   ];
   return (
     <Card>
+      <AppText variant="strong" selectable>
+        {gig.title}
+      </AppText>
       {sections
         .filter(([, text]) => text)
         .map(([label, text]) => (

@@ -52,7 +52,7 @@ export default function GigEditor({ gig }) {
       {gig.slotsFilled === 0 && count > 0 ? (
         <Banner tone="waiting" icon={TriangleAlert} message={t("warning", { count })} />
       ) : null}
-      <GigForm form={form} />
+      <GigForm form={form} bookedGig={gig.slotsFilled > 0 ? gig : null} />
     </Screen>
   );
 }

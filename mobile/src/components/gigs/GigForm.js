@@ -1,11 +1,15 @@
 import { splitCharge } from "@talent-booking/domain/settlement";
+import MapPin from "lucide-react-native/icons/map-pin";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useFormat } from "../../hooks/useFormat";
+import { eventFacts } from "../../utils/eventFacts";
 import {
   Card,
   CategoryField,
   CurrencyField,
   EventTimeFields,
+  Facts,
   Form,
   MoneyField,
   MoneyLines,
@@ -16,8 +20,10 @@ import {
 import DeadlineField from "./DeadlineField";
 import VenueFields from "./VenueFields";
 
-export default function GigForm({ form }) {
+/** `bookedGig` has acts, so its time, place and currency are shown and not asked for. */
+export default function GigForm({ form, bookedGig }) {
   const { t } = useTranslation("gigs", { keyPrefix: "form" });
+  const format = useFormat();
   const [{ timeZone }, startAt, currency, budgetMax, slots] = useWatch({
     control: form.control,
     name: ["place", "startAt", "currency", "budgetMax", "slots"],
@@ -26,7 +32,7 @@ export default function GigForm({ form }) {
 
   return (
     <Form form={form}>
-      <Card label={t("event")}>
+      <Card title={t("event")}>
         <TextField name="title" label={t("title")} placeholder={t("titlePlaceholder")} />
         <CategoryField />
         <TextField
@@ -42,20 +48,31 @@ export default function GigForm({ form }) {
           multiline
         />
       </Card>
-      <Card label={t("where")}>
-        <VenueFields />
-      </Card>
-      <Card label={t("when")}>
-        <EventTimeFields timeZone={timeZone} />
+      {bookedGig ? null : (
+        <Card title={t("where")}>
+          <VenueFields />
+        </Card>
+      )}
+      <Card title={t(bookedGig ? "whereAndWhen" : "when")}>
+        {bookedGig ? (
+          <Facts
+            items={[
+              ...eventFacts(format, bookedGig),
+              { icon: MapPin, text: `${bookedGig.venueName}, ${bookedGig.city}` },
+            ]}
+          />
+        ) : (
+          <EventTimeFields timeZone={timeZone} />
+        )}
         <DeadlineField startAt={startAt} timeZone={timeZone} />
       </Card>
-      <Card label={t("budget")}>
-        <Row align="flex-start">
+      <Card title={t("budget")}>
+        <Row wrap align="flex-start">
           <MoneyField grow name="budgetMin" label={t("budgetMin")} currency={currency} />
           <MoneyField grow name="budgetMax" label={t("budgetMax")} currency={currency} />
         </Row>
-        <Row align="flex-start">
-          <CurrencyField grow />
+        <Row wrap align="flex-start">
+          {bookedGig ? null : <CurrencyField grow />}
           <NumberField grow name="slots" label={t("slots")} hint={t("slotsHint")} />
         </Row>
         {highestCost ? (

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useFreshRecord } from "../../hooks/useFreshRecord";
 import { useUser } from "../../hooks/useUser";
 import { gigApi } from "../../services/gigApi";
-import { QueryBoundary, Screen } from "../ui";
+import { FormSkeleton, QueryBoundary, Screen } from "../ui";
 import GigComposer from "./GigComposer";
 import { blankGigValues, copiedGigValues } from "./gigFormValues";
 
@@ -21,7 +21,7 @@ export default function PostGigScreen() {
   if (copy && !original.data) {
     return (
       <Screen title={t("post.title")}>
-        <QueryBoundary query={original} />
+        <QueryBoundary query={original} skeleton={<FormSkeleton />} />
       </Screen>
     );
   }

@@ -13,6 +13,7 @@ export default function SlotsCard({ gig, onReopen }) {
         <Figure label={t("slotsFilled")} value={t("xOfY", { x: gig.slotsFilled, y: gig.slots })} />
         <Figure
           align="flex-end"
+          style={{ marginLeft: "auto" }}
           label={t("committed")}
           value={format.money(gig.committed, gig.currency)}
         />

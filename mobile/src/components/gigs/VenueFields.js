@@ -51,7 +51,7 @@ export default function VenueFields() {
       <TextField name="venueName" label={t("venue")} autoCapitalize="words" />
       <CityField onChoose={followCity} />
       <FieldFrame hint={t("coordinatesHint")}>
-        <Row align="flex-start">
+        <Row wrap align="flex-start">
           <NumberField name="lat" label={t("latitude")} {...COORDINATE} />
           <NumberField name="lng" label={t("longitude")} {...COORDINATE} />
         </Row>

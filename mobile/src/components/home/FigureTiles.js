@@ -36,7 +36,7 @@ export default function FigureTiles({ home }) {
       testID={`tile-${name}`}
       icon={icon}
       tone={tone}
-      label={t(`tiles.${name}`)}
+      label={t(`tiles.${name}`, { context: user.role })}
       value={value}
       onPress={() => openScreen(path)}
     />
@@ -44,7 +44,7 @@ export default function FigureTiles({ home }) {
   const offersPath = isOrganizer ? "/gigs?tab=offers" : "/inbox?tab=offers";
   return (
     <>
-      <Row gap={space.md} align="stretch">
+      <Row wrap gap={space.md} align="stretch">
         {tile(
           "upcoming",
           CalendarCheck,
@@ -54,7 +54,7 @@ export default function FigureTiles({ home }) {
         )}
         {tile("offers", Send, "waiting", format.number(home.pendingOffers), offersPath)}
       </Row>
-      <Row gap={space.md} align="stretch">
+      <Row wrap gap={space.md} align="stretch">
         {tile("chats", MessageCircle, "info", format.number(home.unreadChats), "/chat")}
         {tile(isOrganizer ? "spent" : "paidOut", Wallet, "violet", paid, "/payments")}
       </Row>

@@ -1,5 +1,6 @@
 import CreditCard from "lucide-react-native/icons/credit-card";
 import Landmark from "lucide-react-native/icons/landmark";
+import Megaphone from "lucide-react-native/icons/megaphone";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useTranslation } from "react-i18next";
@@ -8,6 +9,7 @@ import { openScreen } from "../../lib/navigation";
 import { Card, LinkRow, StatusPill } from "../ui";
 
 const ICONS = {
+  firstGig: Megaphone,
   card: CreditCard,
   firstAct: UserPlus,
   publish: Sparkles,

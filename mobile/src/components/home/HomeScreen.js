@@ -12,7 +12,7 @@ import NextUp from "./NextUp";
 export default function HomeScreen() {
   const { t } = useTranslation();
   const query = useHome();
-  const steps = useFirstSteps();
+  const steps = useFirstSteps(query.data);
   return (
     <Screen refreshable title={t("places.home")} subtitle={useScopeName()}>
       <QueryBoundary query={query} skeleton={<HomeSkeleton />}>

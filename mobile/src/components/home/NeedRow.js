@@ -51,7 +51,7 @@ export default function NeedRow({ need }) {
   return (
     <LinkRow
       testID="need"
-      lines={3}
+      lines={6}
       icon={icon}
       tone={tone}
       title={say("title")}

@@ -6,7 +6,7 @@ import { useActingFor } from "../../hooks/useActingFor";
 import { usePaged } from "../../hooks/usePaged";
 import { useScopeName } from "../../hooks/useScopeName";
 import { homeApi } from "../../services/homeApi";
-import { Card, EmptyNotice, PagedList, Screen } from "../ui";
+import { Card, EmptyNotice, ListSkeleton, PagedList, Screen } from "../ui";
 import NeedRow from "./NeedRow";
 
 export default function NeedsScreen() {
@@ -18,6 +18,7 @@ export default function NeedsScreen() {
       <PagedList
         query={needs}
         gap={space.sm}
+        skeleton={<ListSkeleton avatar />}
         renderItem={(need) => (
           <Card style={styles.card}>
             <NeedRow need={need} />

@@ -7,7 +7,7 @@ import { usePaged } from "../../hooks/usePaged";
 import { openScreen } from "../../lib/navigation";
 import { notificationApi } from "../../services/notificationApi";
 import { pathOfSubject } from "../../utils/pathOfSubject";
-import { EmptyNotice, IconButton, PagedList, Screen } from "../ui";
+import { EmptyNotice, IconButton, ListSkeleton, PagedList, Screen } from "../ui";
 import NotificationCard from "./NotificationCard";
 
 export default function NotificationsScreen() {
@@ -41,6 +41,7 @@ export default function NotificationsScreen() {
       <PagedList
         query={notifications}
         gap={8}
+        skeleton={<ListSkeleton avatar />}
         renderItem={(item) => <NotificationCard notification={item} onPress={() => open(item)} />}
         empty={<EmptyNotice icon={Bell} title={t("none")} message={t("noneHint")} />}
       />

@@ -47,7 +47,7 @@ export default function CounterSheet({ offer, onClose }) {
         <TakeHomeLines
           {...{ amount, currency, commissionPct }}
           actName={offer.talent.stageName}
-          lines={[comparison]}
+          lines={[difference !== 0 && comparison]}
         />
       </Form>
     </Sheet>

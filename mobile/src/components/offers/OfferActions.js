@@ -1,11 +1,13 @@
 import { standingAmount } from "@talent-booking/domain/states/offer";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useTranslation } from "react-i18next";
-import { space } from "../../constants/tokens";
+import { sizes, space } from "../../constants/tokens";
 import { useFormat } from "../../hooks/useFormat";
 import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
 import { Button, Column, IconButton, Row } from "../ui";
+
+const LONGEST_SHARED_LABEL = 16;
 
 function useMainAction(offer, commands) {
   const { t } = useTranslation("offers");
@@ -42,7 +44,7 @@ export default function OfferActions({ offer, commands, onOpenSheet }) {
   if (!main) return <Button grow {...chat} />;
 
   const sheets = ["decline", "counter"].filter((action) => offer.actions.includes(action));
-  const needsOwnRow = sheets.length > 1;
+  const needsOwnRow = sheets.length > 1 || main.label.length > LONGEST_SHARED_LABEL;
   const sheetButtons = sheets.map((action) => (
     <Button
       key={action}
@@ -54,9 +56,9 @@ export default function OfferActions({ offer, commands, onOpenSheet }) {
   ));
   return (
     <Column grow gap={space.sm}>
-      {needsOwnRow ? <Row>{sheetButtons}</Row> : null}
+      {needsOwnRow && sheets.length > 0 ? <Row>{sheetButtons}</Row> : null}
       <Row>
-        <IconButton {...chat} />
+        <IconButton {...chat} style={{ width: sizes.control, height: sizes.control }} />
         {needsOwnRow ? null : sheetButtons}
         <Button grow {...main} />
       </Row>

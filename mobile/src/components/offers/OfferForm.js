@@ -61,8 +61,8 @@ export default function OfferForm({ act, gigs, draft }) {
           />
           {gigs.length > 0 ? <GigChoice form={form} gigs={gigs} /> : null}
         </Card>
-        <Card label={t("form.fee")}>
-          <Row align="flex-start">
+        <Card title={t("form.fee")}>
+          <Row wrap align="flex-start">
             <MoneyField
               grow
               name="amount"
@@ -75,7 +75,7 @@ export default function OfferForm({ act, gigs, draft }) {
           <WarningBanners warnings={warnings.amount} />
           <ChargeLines fee={Number.isInteger(amount) ? amount : 0} currency={currency} />
         </Card>
-        <Card label={t("form.event")}>
+        <Card title={t("form.event")}>
           <TextField name="title" label={t("form.name")} placeholder={t("form.namePlaceholder")} />
           <TextField name="venueName" label={t("form.venue")} />
           <CityField onChoose={followCity} />

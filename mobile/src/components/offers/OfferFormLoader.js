@@ -2,7 +2,7 @@ import EyeOff from "lucide-react-native/icons/eye-off";
 import { useTranslation } from "react-i18next";
 import { useOfferDraft } from "../../hooks/useOfferDraft";
 import { openScreen } from "../../lib/navigation";
-import { EmptyNotice, QueryBoundary, Screen } from "../ui";
+import { EmptyNotice, FormSkeleton, QueryBoundary, Screen } from "../ui";
 import OfferForm from "./OfferForm";
 
 export default function OfferFormLoader({ params }) {
@@ -11,7 +11,7 @@ export default function OfferFormLoader({ params }) {
   if (sources.data?.act.published) return <OfferForm {...sources.data} />;
   return (
     <Screen title={t("form.title")}>
-      <QueryBoundary query={sources}>
+      <QueryBoundary query={sources} skeleton={<FormSkeleton />}>
         {({ act }) => (
           <EmptyNotice
             icon={EyeOff}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useRecord } from "../../hooks/useRecord";
 import { offerApi } from "../../services/offerApi";
 import { findListedRow } from "../../utils/findListedRow";
-import { QueryBoundary, Screen } from "../ui";
+import { DetailSkeleton, QueryBoundary, Screen } from "../ui";
 import { hasContent } from "../ui/QueryBoundary";
 import OfferDetail from "./OfferDetail";
 
@@ -16,7 +16,7 @@ export default function OfferScreen() {
   if (hasContent(offer)) return <OfferDetail offer={offer.data} />;
   return (
     <Screen title={t("offer")}>
-      <QueryBoundary query={offer} />
+      <QueryBoundary query={offer} skeleton={<DetailSkeleton lead="banner" />} />
     </Screen>
   );
 }

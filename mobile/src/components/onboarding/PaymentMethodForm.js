@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { Form, TextField } from "../ui";
+import { useServerConfigQuery } from "../../hooks/useServerConfig";
+import { Form, QueryBoundary, Spinner, TextField } from "../ui";
 import TestPaymentsNotice from "./TestPaymentsNotice";
 
 const TEST_NUMBERS = {
@@ -12,6 +13,9 @@ export default function PaymentMethodForm({ form }) {
   const { t } = useTranslation("onboarding");
   const { kind, field } = form;
   const fillIn = () => form.setValue(field, TEST_NUMBERS[kind].works, { shouldValidate: true });
+  const config = useServerConfigQuery();
+  // Nobody should type a real number before knowing that payments are only a test.
+  if (!config.data) return <QueryBoundary query={config} compact skeleton={<Spinner />} />;
   return (
     <Form form={form}>
       <TestPaymentsNotice

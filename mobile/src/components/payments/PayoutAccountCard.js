@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { usePayoutAccounts } from "../../hooks/usePaymentMethods";
 import PaymentMethodSheet from "../onboarding/PaymentMethodSheet";
-import { Card, LinkRow, QueryBoundary, Spinner, TextButton } from "../ui";
+import { Bone, Card, LinkRow, Pulse, QueryBoundary, TextButton } from "../ui";
 import ProposedAccount from "./ProposedAccount";
 
 function standingOf(account) {
@@ -19,7 +19,15 @@ export default function PayoutAccountCard({ talentId, label }) {
   const [isEditing, setEditing] = useState(false);
   return (
     <Card label={label}>
-      <QueryBoundary query={accounts} skeleton={<Spinner />}>
+      <QueryBoundary
+        query={accounts}
+        compact
+        skeleton={
+          <Pulse>
+            <Bone height={44} />
+          </Pulse>
+        }
+      >
         {({ current, proposed }) => (
           <>
             <LinkRow

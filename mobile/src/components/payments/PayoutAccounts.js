@@ -5,6 +5,7 @@ import { useUser } from "../../hooks/useUser";
 import PaymentMethodSheet from "../onboarding/PaymentMethodSheet";
 import TestPaymentsNotice from "../onboarding/TestPaymentsNotice";
 import { PagedList } from "../ui";
+import { didNotLoad } from "../ui/QueryBoundary";
 import PayoutAccountCard from "./PayoutAccountCard";
 
 /** `?fix=` names the act, or the agency by its user's id, whose account form opens at once. */
@@ -15,6 +16,7 @@ export default function PayoutAccounts() {
   const { fix } = useLocalSearchParams();
   const isAgency = user.role === "representative";
   const agencyLabel = t("accounts.agency", { agency: user.agencyName });
+  const hasFailed = didNotLoad(query);
   const actToFix = acts.find(({ id }) => id === fix);
 
   return (
@@ -25,7 +27,7 @@ export default function PayoutAccounts() {
         header={
           <>
             <TestPaymentsNotice />
-            {isAgency ? <PayoutAccountCard label={agencyLabel} /> : null}
+            {isAgency && !hasFailed ? <PayoutAccountCard label={agencyLabel} /> : null}
           </>
         }
         renderItem={({ id, stageName }) => (

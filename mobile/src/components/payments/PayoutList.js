@@ -1,8 +1,10 @@
+import { router } from "expo-router";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import Wallet from "lucide-react-native/icons/wallet";
 import { useTranslation } from "react-i18next";
 import { useActingFor } from "../../hooks/useActingFor";
 import { usePaged } from "../../hooks/usePaged";
+import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
 import { paymentApi } from "../../services/paymentApi";
 import { Card, EmptyNotice, LinkRow, PagedList } from "../ui";
@@ -11,6 +13,7 @@ import PayoutSharesCard from "./PayoutSharesCard";
 export default function PayoutList() {
   const { t } = useTranslation("payments");
   const { talentId, acts } = useActingFor();
+  const { role } = useUser();
   const payouts = usePaged(["payouts", talentId], (cursor) =>
     paymentApi.payouts({ talentId, cursor }),
   );
@@ -20,7 +23,7 @@ export default function PayoutList() {
         icon={FileSpreadsheet}
         tone="violet"
         title={t("statements")}
-        subtitle={t("statementsHint")}
+        subtitle={t("statementsHint", { context: role })}
         onPress={() => openScreen("/statements")}
       />
     </Card>
@@ -36,7 +39,14 @@ export default function PayoutList() {
           isOnRoster={acts.some(({ id }) => id === payout.talentId)}
         />
       )}
-      empty={<EmptyNotice icon={Wallet} title={t("noPayouts")} message={t("noPayoutsHint")} />}
+      empty={
+        <EmptyNotice
+          icon={Wallet}
+          title={t("noPayouts")}
+          message={t("noPayoutsHint")}
+          action={{ label: t("seeAccounts"), onPress: () => router.setParams({ tab: "accounts" }) }}
+        />
+      }
     />
   );
 }

@@ -19,6 +19,7 @@ import {
   Banner,
   Button,
   Card,
+  DetailSkeleton,
   EmptyNotice,
   IconButton,
   LinkRow,
@@ -50,7 +51,7 @@ export default function ActScreen({ talentId }) {
     return (
       <Screen title={t("common:places.profile")} subtitle={known?.stageName}>
         {known ? <ActSummaryCard act={known} photoUrl={known.photoUrl} /> : null}
-        <QueryBoundary query={query} />
+        <QueryBoundary query={query} skeleton={<DetailSkeleton lead={known ? null : "photo"} />} />
       </Screen>
     );
   }

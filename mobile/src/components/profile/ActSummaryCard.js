@@ -66,7 +66,6 @@ export default function ActSummaryCard({ act, photoUrl }) {
             {act.setLengthMin ? (
               <Figure
                 variant="amount"
-                align="flex-end"
                 label={t("setLength")}
                 value={t("minutes", { count: act.setLengthMin })}
               />

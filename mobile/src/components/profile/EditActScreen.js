@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useFreshRecord } from "../../hooks/useFreshRecord";
 import { profileApi } from "../../services/profileApi";
-import { EmptyNotice, QueryBoundary, Screen } from "../ui";
+import { EmptyNotice, FormSkeleton, QueryBoundary, Screen } from "../ui";
 import { hasContent } from "../ui/QueryBoundary";
 import ProfileEditor from "./ProfileEditor";
 
@@ -13,7 +13,7 @@ export default function EditActScreen() {
   if (hasContent(query) && query.data.canManage) return <ProfileEditor act={query.data} />;
   return (
     <Screen title={t("edit")}>
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<FormSkeleton />}>
         {() => <EmptyNotice title={t("editor.refused")} message={t("editor.refusedHint")} />}
       </QueryBoundary>
     </Screen>

@@ -15,7 +15,7 @@ export default function GalleryItemRow({ item, index, gallery, isPortrait }) {
   const { t } = useTranslation("profile");
   const labelOf = (key) => t(`gallery.${key}`, { number: index + 1 });
   const isPhoto = item.type === "photo";
-  const kind = t(isPortrait ? "gallery.portrait" : "media.photo");
+  const kind = t(isPortrait ? "gallery.portrait" : `media.${item.type}`);
   return (
     <Row gap={space.md} align="flex-start" style={styles.row}>
       {isPhoto ? (
@@ -28,10 +28,11 @@ export default function GalleryItemRow({ item, index, gallery, isPortrait }) {
           name={`media.${index}.caption`}
           aria-label={labelOf("captionOf")}
           placeholder={t("gallery.caption")}
+          hint={!isPhoto && siteOf(item.url)}
         />
         <Row gap={0}>
           <AppText variant="caption" numberOfLines={1} style={styles.kind}>
-            {isPhoto ? kind : siteOf(item.url)}
+            {kind}
           </AppText>
           <IconButton
             icon={ArrowUp}

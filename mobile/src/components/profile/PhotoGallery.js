@@ -2,15 +2,17 @@ import { Image } from "expo-image";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
-import { colors, radii, space } from "../../constants/tokens";
+import { colors, radii, sizes, space } from "../../constants/tokens";
+import { showsSidewaysScrollbar } from "../../lib/platformStyles";
 import { AppText, Card, Sheet, Touchable } from "../ui";
 import { photoSource } from "./photoSource";
 
 export default function PhotoGallery({ photos }) {
   const { t } = useTranslation("profile", { keyPrefix: "media" });
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const [position, setPosition] = useState(0);
   const [isEnlarged, setEnlarged] = useState(false);
+  const [aspectRatio, setAspectRatio] = useState(1);
   const shown = photos[position] ?? photos[0];
   const nameOf = (photo) =>
     photo.caption || t("photoNumber", { number: photos.indexOf(photo) + 1 });
@@ -21,7 +23,10 @@ export default function PhotoGallery({ photos }) {
   return (
     <Card testID="gallery" gap={space.sm} style={styles.card}>
       <Touchable label={t("enlarge", { name: nameOf(shown) })} onPress={() => setEnlarged(true)}>
-        {picture(shown, { style: styles.cover })}
+        {picture(shown, {
+          style: styles.cover,
+          onLoad: ({ source }) => setAspectRatio(source.width / source.height),
+        })}
       </Touchable>
       {shown.caption ? (
         <AppText variant="fact" style={styles.caption}>
@@ -32,7 +37,7 @@ export default function PhotoGallery({ photos }) {
         <ScrollView
           horizontal
           role="radiogroup"
-          showsHorizontalScrollIndicator={false}
+          showsHorizontalScrollIndicator={showsSidewaysScrollbar}
           contentContainerStyle={styles.strip}
         >
           {photos.map((photo, index) => (
@@ -50,7 +55,13 @@ export default function PhotoGallery({ photos }) {
         </ScrollView>
       ) : null}
       <Sheet visible={isEnlarged} title={nameOf(shown)} onClose={() => setEnlarged(false)}>
-        {picture(shown, { contentFit: "contain", style: { height: height * 0.65 } })}
+        {picture(shown, {
+          contentFit: "contain",
+          style: [
+            styles.enlarged,
+            { height: Math.min(height * 0.75, Math.min(width, sizes.column) / aspectRatio) },
+          ],
+        })}
       </Sheet>
     </Card>
   );
@@ -64,6 +75,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.nested,
     backgroundColor: colors.divider,
   },
+  enlarged: { marginHorizontal: -20 },
   caption: { paddingHorizontal: space.sm },
   strip: { gap: space.xs },
   frame: { padding: 2, borderRadius: radii.nested, borderWidth: 2, borderColor: "transparent" },

@@ -12,7 +12,7 @@ export default function ProfileFields() {
   const [bio, currency] = useWatch({ name: ["bio", "currency"] });
   return (
     <>
-      <Card label={t("about")}>
+      <Card title={t("about")}>
         <TextField
           name="bio"
           rows={6}
@@ -22,12 +22,12 @@ export default function ProfileFields() {
         />
         <GenresField />
       </Card>
-      <Card label={t("editor.terms")}>
-        <Row align="flex-start">
+      <Card title={t("editor.terms")}>
+        <Row wrap align="flex-start">
           <MoneyField grow name="feeMin" label={t("editor.feeMin")} currency={currency} />
           <MoneyField grow name="feeMax" label={t("editor.feeMax")} currency={currency} />
         </Row>
-        <Row align="flex-start">
+        <Row wrap align="flex-start">
           <CurrencyField grow />
           <NumberField grow name="setLengthMin" label={t("setLength")} unit="min" />
         </Row>
@@ -38,7 +38,7 @@ export default function ProfileFields() {
           multiline
         />
       </Card>
-      <Card label={t("editor.act")}>
+      <Card title={t("editor.act")}>
         <NewActFields />
       </Card>
     </>

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
-import { Avatar, Divider, Figure, ListCard, Row, StatusPill, Tag } from "../ui";
+import { Avatar, Divider, FigureRow, ListCard, StatusPill, Tag } from "../ui";
 
 function StandingPill({ link }) {
   const { t } = useTranslation("roster");
@@ -27,20 +27,16 @@ export default function ActCard({ link, onPress }) {
       onPress={onPress}
     >
       <Divider />
-      <Row spread wrap align="flex-start">
-        <Figure variant="amount" label={t("card.upcoming")} value={link.upcomingCount} />
-        <Figure
-          variant="amount"
-          label={t("commission")}
-          value={format.percent(link.commissionPct)}
-        />
-        <Figure
-          variant="amount"
-          align="flex-end"
-          label={t("card.earned")}
-          value={earned.map((total) => format.money(total.amount, total.currency)).join("\n")}
-        />
-      </Row>
+      <FigureRow
+        figures={[
+          { label: t("card.upcoming"), value: link.upcomingCount },
+          { label: t("commission"), value: format.percent(link.commissionPct) },
+          {
+            label: t("card.earned"),
+            value: earned.map((total) => format.money(total.amount, total.currency)).join("\n"),
+          },
+        ]}
+      />
     </ListCard>
   );
 }

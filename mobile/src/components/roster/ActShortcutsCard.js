@@ -7,6 +7,7 @@ import Inbox from "lucide-react-native/icons/inbox";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { space } from "../../constants/tokens";
+import { isTextLarge } from "../../lib/largeText";
 import { openScreen } from "../../lib/navigation";
 import { AppText, Card, IconSquare, Row, Touchable } from "../ui";
 
@@ -54,5 +55,11 @@ export default function ActShortcutsCard({ talentId, onOpenTab }) {
 
 const styles = StyleSheet.create({
   card: { padding: space.sm },
-  shortcut: { minWidth: "33%", flexGrow: 1, alignItems: "center", gap: 6, paddingVertical: 10 },
+  shortcut: {
+    width: isTextLarge ? "50%" : "33%",
+    flexGrow: 1,
+    alignItems: "center",
+    gap: 6,
+    paddingVertical: 10,
+  },
 });

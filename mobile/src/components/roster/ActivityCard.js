@@ -24,7 +24,7 @@ export default function ActivityCard({ activity, label }) {
             style={styles.entry}
           >
             <AppText variant="value">{title}</AppText>
-            <AppText variant="caption" numberOfLines={2}>
+            <AppText variant="caption">
               {format.ago(createdAt)} · {body}
             </AppText>
           </Touchable>

@@ -1,6 +1,7 @@
 import { rateSchema } from "@talent-booking/domain/schemas/roster";
 import Clock from "lucide-react-native/icons/clock";
 import { useTranslation } from "react-i18next";
+import { useFormat } from "../../hooks/useFormat";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { showToast } from "../../lib/overlays";
 import { rosterApi } from "../../services/rosterApi";
@@ -10,6 +11,7 @@ import RateExample from "./RateExample";
 export default function CommissionSheet({ link, onClose }) {
   const { t } = useTranslation("roster");
   const { stageName, ownerUserId, currency } = link.talent;
+  const format = useFormat();
   const form = useSchemaForm({
     schema: rateSchema,
     defaultValues: { commissionPct: link.commissionPct },
@@ -21,6 +23,8 @@ export default function CommissionSheet({ link, onClose }) {
   });
   const { data: typed } = rateSchema.safeParse(form.watch());
   const needsApproval = ownerUserId && typed?.commissionPct > link.commissionPct;
+  const asked = link.proposedCommissionPct;
+  const withdraws = asked && typed?.commissionPct === link.commissionPct;
 
   return (
     <Sheet
@@ -31,7 +35,7 @@ export default function CommissionSheet({ link, onClose }) {
       footer={
         <Button
           grow
-          label={t(needsApproval ? "rate.ask" : "common:save")}
+          label={t(needsApproval ? "rate.ask" : withdraws ? "rate.withdrawRequest" : "common:save")}
           busy={form.busy}
           onPress={form.submit}
         />
@@ -41,7 +45,7 @@ export default function CommissionSheet({ link, onClose }) {
         <PercentField
           name="commissionPct"
           label={t("rate.field")}
-          hint={t(link.proposedCommissionPct ? "rate.replacesRequest" : "rate.hint")}
+          hint={asked ? t("rate.replacesRequest", { rate: format.percent(asked) }) : t("rate.hint")}
         />
       </Form>
       {typed ? (

@@ -9,7 +9,7 @@ export default function InvitationCard({ link, onPress }) {
   return (
     <ListCard
       title={t("invitation.named", { code: link.inviteCode })}
-      subtitle={[link.label, `${format.percent(link.commissionPct)} · ${expiry}`]
+      subtitle={[`${format.percent(link.commissionPct)} · ${expiry}`, link.label]
         .filter(Boolean)
         .join("\n")}
       left={<Avatar tone="over" name={link.label} />}

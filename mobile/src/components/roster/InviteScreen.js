@@ -1,13 +1,15 @@
 import { router, useLocalSearchParams } from "expo-router";
 import Handshake from "lucide-react-native/icons/handshake";
+import SearchX from "lucide-react-native/icons/search-x";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "../../hooks/useCommand";
 import { useFormat } from "../../hooks/useFormat";
 import { useRecord } from "../../hooks/useRecord";
+import { useUser } from "../../hooks/useUser";
 import { goBack } from "../../lib/navigation";
 import { rosterApi } from "../../services/rosterApi";
-import { Banner, Button, QueryBoundary, Screen } from "../ui";
+import { Banner, Button, DetailSkeleton, EmptyNotice, QueryBoundary, Screen } from "../ui";
 import { hasContent } from "../ui/QueryBoundary";
 import AgencyCard from "./AgencyCard";
 import PowersCard from "./PowersCard";
@@ -15,6 +17,7 @@ import PowersCard from "./PowersCard";
 export default function InviteScreen() {
   const { t } = useTranslation("roster");
   const format = useFormat();
+  const { role } = useUser();
   const { code } = useLocalSearchParams();
   const query = useRecord(["roster", "code", code], () => rosterApi.previewCode(code), {
     meta: { saved: false },
@@ -26,6 +29,24 @@ export default function InviteScreen() {
     onSuccess: () => router.dismissTo("/representation"),
   });
 
+  if (query.error?.code === "code_not_valid") {
+    const another = {
+      label: t("code.another"),
+      variant: "outline",
+      onPress: () => router.dismissTo("/representation"),
+    };
+    return (
+      <Screen title={t("invitation.title")}>
+        <EmptyNotice
+          icon={SearchX}
+          tone="over"
+          title={t("common:errors.unavailable")}
+          message={query.error.message}
+          action={role === "talent" && another}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t("invitation.title")}
@@ -46,7 +67,7 @@ export default function InviteScreen() {
         ) : null
       }
     >
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<DetailSkeleton lead="banner" />}>
         {({ obstacle, ...terms }) => (
           <>
             {obstacle ? (

@@ -3,6 +3,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { colors } from "../../constants/tokens";
+import { textScale } from "../../lib/textScale";
 import { AppText, Card, Column, Divider, Row, SectionLabel } from "../ui";
 
 const POWERS = ["deals", "contracts", "profile", "money"];
@@ -12,7 +13,7 @@ function Points({ icon: Icon, names }) {
   const { t } = useTranslation("roster");
   return names.map((name) => (
     <Row key={name} align="flex-start" gap={10}>
-      <Icon size={16} color={colors.accent} style={styles.icon} />
+      <Icon size={16 * textScale} color={colors.accent} style={styles.icon} />
       <Column grow>
         <AppText>{t(`powers.${name}`)}</AppText>
       </Column>
@@ -33,5 +34,5 @@ export default function PowersCard() {
 }
 
 const styles = StyleSheet.create({
-  icon: { marginTop: 2, flexShrink: 0 },
+  icon: { marginTop: 2 * textScale, flexShrink: 0 },
 });

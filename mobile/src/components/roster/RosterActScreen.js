@@ -84,7 +84,7 @@ export default function RosterActScreen() {
 
   if (query.error?.code === "not_your_act") {
     return (
-      <Screen title={t("common:places.roster")}>
+      <Screen title={t("act.title")}>
         <LostActNotice talentId={talentId} />
       </Screen>
     );
@@ -92,7 +92,7 @@ export default function RosterActScreen() {
   return (
     <Screen
       refreshable
-      title={name ?? t("common:places.roster")}
+      title={name ?? t("act.title")}
       subtitle={name && t("act.subtitle")}
       menu={[
         name && { label: t("act.remove"), icon: UserMinus, danger: true, onPress: ending.run },

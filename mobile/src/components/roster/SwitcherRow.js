@@ -2,6 +2,7 @@ import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { colors, radii, sizes, space } from "../../constants/tokens";
+import { isTextLarge } from "../../lib/largeText";
 import { AppText, Tag, Touchable } from "../ui";
 
 export default function SwitcherRow({ label, avatar, count, isChosen, onPress }) {
@@ -15,7 +16,7 @@ export default function SwitcherRow({ label, avatar, count, isChosen, onPress })
       style={[styles.row, isChosen && styles.chosen]}
     >
       {avatar}
-      <AppText variant="value" numberOfLines={1} style={styles.name}>
+      <AppText variant="value" numberOfLines={isTextLarge ? 3 : 1} style={styles.name}>
         {label}
       </AppText>
       {count ? <Tag tone="waiting" label={String(count)} /> : null}

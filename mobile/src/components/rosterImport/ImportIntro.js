@@ -3,6 +3,7 @@ import Download from "lucide-react-native/icons/download";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import Table from "lucide-react-native/icons/table";
 import { useTranslation } from "react-i18next";
+import { useActingFor } from "../../hooks/useActingFor";
 import { useCommand } from "../../hooks/useCommand";
 import { useFormat } from "../../hooks/useFormat";
 import { shareFile } from "../../lib/shareFile";
@@ -12,6 +13,7 @@ import { AppText, Card, Divider, EmptyNotice, LinkRow, Spinner } from "../ui";
 export default function ImportIntro() {
   const { t } = useTranslation("rosterImport");
   const format = useFormat();
+  const { acts } = useActingFor();
   const download = useCommand(async (kind) =>
     shareFile({
       name: t(`${kind}.fileName`),
@@ -50,8 +52,12 @@ export default function ImportIntro() {
       </Card>
       <Card>
         {downloadRow("template", Table, "info")}
-        <Divider />
-        {downloadRow("export", Download, "violet")}
+        {acts.length > 0 ? (
+          <>
+            <Divider />
+            {downloadRow("export", Download, "violet")}
+          </>
+        ) : null}
       </Card>
     </>
   );

@@ -16,24 +16,30 @@ export default function AppProviders({ children }) {
   return (
     <GestureHandlerRootView style={styles.window}>
       <StatusBar style="dark" />
-      <View style={styles.column}>
-        <StoreProvider store={store}>
-          <QueryClientProvider client={queryClient}>
-            <KeyboardProvider>
-              <PaperProvider theme={paperTheme}>
-                <ThemeProvider value={navigationTheme}>
-                  <OverlayHost isRoot>{children}</OverlayHost>
-                </ThemeProvider>
-              </PaperProvider>
-            </KeyboardProvider>
-          </QueryClientProvider>
-        </StoreProvider>
-      </View>
+      <StoreProvider store={store}>
+        <QueryClientProvider client={queryClient}>
+          <KeyboardProvider>
+            <PaperProvider theme={paperTheme}>
+              <ThemeProvider value={navigationTheme}>
+                <OverlayHost isRoot>
+                  <View style={styles.column}>{children}</View>
+                </OverlayHost>
+              </ThemeProvider>
+            </PaperProvider>
+          </KeyboardProvider>
+        </QueryClientProvider>
+      </StoreProvider>
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1, alignItems: "center", backgroundColor: colors.border },
-  column: { flex: 1, width: "100%", maxWidth: sizes.column, overflow: "hidden" },
+  window: { flex: 1, backgroundColor: colors.border },
+  column: {
+    flex: 1,
+    width: "100%",
+    maxWidth: sizes.column,
+    alignSelf: "center",
+    overflow: "hidden",
+  },
 });

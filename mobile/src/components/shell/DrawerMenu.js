@@ -30,7 +30,12 @@ export default function DrawerMenu({ onClose }) {
       aria-label={t("menu")}
       style={[styles.menu, { paddingTop: top, paddingBottom: bottom }, !isOpen && offstage]}
     >
-      <ScrollView role="navigation" aria-label={t("menu")} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        role="navigation"
+        aria-label={t("menu")}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fill}
+      >
         <View style={styles.account}>
           <AppText variant="title" numberOfLines={2}>
             {accountName(user)}
@@ -55,9 +60,9 @@ export default function DrawerMenu({ onClose }) {
             ),
           )}
         </View>
+        <Divider />
+        <DrawerRow danger icon={LogOut} label={t("signOut.action")} onPress={confirmSignOut} />
       </ScrollView>
-      <Divider />
-      <DrawerRow danger icon={LogOut} label={t("signOut.action")} onPress={confirmSignOut} />
     </View>
   );
 }
@@ -65,5 +70,6 @@ export default function DrawerMenu({ onClose }) {
 const styles = StyleSheet.create({
   menu: { flex: 1 },
   account: { gap: 2, paddingHorizontal: 22, paddingTop: 26, paddingBottom: 14 },
-  rows: { paddingVertical: space.sm },
+  fill: { flexGrow: 1 },
+  rows: { flexGrow: 1, paddingVertical: space.sm },
 });

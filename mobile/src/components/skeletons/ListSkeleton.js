@@ -5,9 +5,15 @@ import Row from "../ui/Row";
 import Bone from "./Bone";
 import Pulse from "./Pulse";
 
-export default function ListSkeleton({ rows = 4, avatar }) {
+export default function ListSkeleton({ rows = 4, avatar, filters }) {
   return (
     <Pulse>
+      {filters ? (
+        <>
+          <Bone height={48} />
+          <Bone width="80%" height={40} />
+        </>
+      ) : null}
       {Array.from({ length: rows }, (_, index) => (
         <Card key={index} gap={space.lg}>
           <Row gap={space.md}>

@@ -14,7 +14,7 @@ export default function LineCard({ line }) {
     <ListCard
       testID="statement-line"
       title={line.title}
-      subtitle={`${line.stageName} · ${line.organizerName}`}
+      subtitle={line.organizerName}
       right={
         settledAt ? (
           <StatusPill kind="payout" status={line.status} />
@@ -24,7 +24,7 @@ export default function LineCard({ line }) {
       }
       facts={[
         { icon: CalendarDays, text: format.date(line.eventDay) },
-        { icon: Wallet, text: settledAt && t("settledOn", { day: format.day(settledAt) }) },
+        { icon: Wallet, text: settledAt && t("settledOn", { day: format.moment(settledAt) }) },
       ]}
       amount={settledAt ? null : format.money(line.fee, currency)}
       onPress={line.canOpen ? () => openScreen(`/booking/${line.id}`) : undefined}

@@ -4,14 +4,16 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { colors, radii, sizes, space, tones } from "../../constants/tokens";
 import { useFormat } from "../../hooks/useFormat";
+import { showsSidewaysScrollbar } from "../../lib/platformStyles";
 import { AppText, Card, Divider, Row, Touchable } from "../ui";
 import SplitFigures from "./SplitFigures";
 
 const PLOT_HEIGHT = 112;
+const NARROWEST_MONTH = sizes.target + 2;
 
 const SHARE_COLORS = { commission: tones.violet.text, net: colors.accent };
 
-function MonthBar({ figures, highest, currency, isChosen, onPress }) {
+function MonthBar({ figures, highest, currency, width, isChosen, onPress }) {
   const format = useFormat();
   return (
     <Touchable
@@ -19,7 +21,7 @@ function MonthBar({ figures, highest, currency, isChosen, onPress }) {
       aria-checked={isChosen}
       label={`${format.month(figures.month)}, ${format.money(figures.gross, currency)}`}
       onPress={onPress}
-      style={[styles.month, isChosen && styles.chosen]}
+      style={[styles.month, { width }, isChosen && styles.chosen]}
     >
       <View style={styles.plot}>
         <View style={styles.bar}>
@@ -46,8 +48,12 @@ export default function MonthlyChart({ totals: { months, currency } }) {
   const latest = months.map(({ count }) => count > 0).lastIndexOf(true);
   const [chosen, setChosen] = useState(latest);
   const highest = Math.max(...months.map(({ gross }) => gross));
-  const showLatest = (width) =>
-    scroller.current.scrollTo({ x: (width / months.length) * (latest - 4), animated: false });
+  // Whole months fill the room, so that none is cut at its edge.
+  const [room, setRoom] = useState(NARROWEST_MONTH);
+  const monthsInView = Math.floor(room / NARROWEST_MONTH);
+  const width = room / monthsInView;
+  const showLatest = () =>
+    scroller.current.scrollTo({ x: width * (latest + 2 - monthsInView), animated: false });
 
   const key = (
     <Row gap={space.md}>
@@ -65,7 +71,8 @@ export default function MonthlyChart({ totals: { months, currency } }) {
       <ScrollView
         ref={scroller}
         horizontal
-        showsHorizontalScrollIndicator={false}
+        showsHorizontalScrollIndicator={showsSidewaysScrollbar}
+        onLayout={({ nativeEvent }) => setRoom(Math.max(NARROWEST_MONTH, nativeEvent.layout.width))}
         onContentSizeChange={showLatest}
         contentContainerStyle={styles.fill}
       >
@@ -76,6 +83,7 @@ export default function MonthlyChart({ totals: { months, currency } }) {
               figures={figures}
               highest={highest}
               currency={currency}
+              width={width}
               isChosen={index === chosen}
               onPress={() => setChosen(index)}
             />
@@ -95,7 +103,6 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   month: {
     flexGrow: 1,
-    width: sizes.target + 6,
     alignItems: "center",
     gap: 6,
     paddingVertical: space.sm,

@@ -39,7 +39,7 @@ export default function PeriodPicker({ periods, value, onChange }) {
       />
       {name === "custom" ? (
         <FieldFrame error={!isValid(dates) && t("invalidPeriod")}>
-          <Row>
+          <Row wrap>
             {["from", "to"].map((end) => (
               <FieldFrame key={end} grow label={t(end)}>
                 <ClockInput

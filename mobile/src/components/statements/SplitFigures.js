@@ -1,21 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
-import { Figure, Row } from "../ui";
+import { FigureRow } from "../ui";
 
 export default function SplitFigures({ split, currency }) {
   const { t } = useTranslation("statements");
   const format = useFormat();
-  return (
-    <Row spread wrap>
-      {["gross", "commission", "net"].map((share) => (
-        <Figure
-          key={share}
-          variant="amount"
-          color={share === "net" ? "accentText" : undefined}
-          label={t(share)}
-          value={format.money(split[share], currency)}
-        />
-      ))}
-    </Row>
-  );
+  const figures = ["gross", "commission", "net"].map((share) => ({
+    label: t(share),
+    value: format.money(split[share], currency),
+    color: share === "net" ? "accentText" : undefined,
+  }));
+  return <FigureRow figures={figures} />;
 }

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useActingFor } from "../../hooks/useActingFor";
 import { useCommand } from "../../hooks/useCommand";
+import { useFindWork } from "../../hooks/useFindWork";
 import { useFormat } from "../../hooks/useFormat";
 import { usePaged } from "../../hooks/usePaged";
 import { useRecord } from "../../hooks/useRecord";
@@ -12,7 +13,15 @@ import { openScreen } from "../../lib/navigation";
 import { shareFile } from "../../lib/shareFile";
 import { statementApi } from "../../services/statementApi";
 import { namedPeriods } from "../../utils/statementPeriods";
-import { Button, ChoiceChips, EmptyNotice, PagedList, Screen, SectionLabel } from "../ui";
+import {
+  Button,
+  ChoiceChips,
+  DetailSkeleton,
+  EmptyNotice,
+  PagedList,
+  Screen,
+  SectionLabel,
+} from "../ui";
 import ActTotalCard from "./ActTotalCard";
 import LineCard from "./LineCard";
 import MonthlyChart from "./MonthlyChart";
@@ -37,6 +46,7 @@ export default function StatementPane({ talentId = null, firstPeriod, ...frame }
   const [currency, setCurrency] = useState(null);
   const params = { ...period, talentId, timeZone: deviceZone };
   const statement = useRecord(["statement", params], () => statementApi.get(params));
+  const findWork = useFindWork();
   const download = useCommand(exportCsv);
 
   const currencies = statement.data?.currencies ?? [];
@@ -106,8 +116,14 @@ export default function StatementPane({ talentId = null, firstPeriod, ...frame }
       <PagedList
         {...list}
         header={header}
+        skeleton={totals ? undefined : <DetailSkeleton lead="totals" />}
         empty={
-          <EmptyNotice icon={ChartColumn} title={t("empty.title")} message={t("empty.message")} />
+          <EmptyNotice
+            icon={ChartColumn}
+            title={t("empty.title")}
+            message={t("empty.message")}
+            action={findWork}
+          />
         }
       />
     </Screen>

@@ -1,8 +1,10 @@
 import { StyleSheet } from "react-native";
 import { fonts, radii, space, tones } from "../../constants/tokens";
+import { textScale } from "../../lib/textScale";
 import AppText from "./AppText";
 import Card from "./Card";
 import Column from "./Column";
+import Row from "./Row";
 import TextButton from "./TextButton";
 
 /** Says whose turn it is, or warns. `action` is `{ label, onPress }`. */
@@ -10,19 +12,21 @@ export default function Banner({ tone = "info", icon: Icon, title, message, acti
   return (
     <Card tone={tone} style={styles.banner} {...props}>
       {Icon ? <Icon size={20} color={tones[tone].text} /> : null}
-      <Column gap={1} grow>
-        {title ? (
-          <AppText variant="value" color={tone} style={styles.title}>
-            {title}
-          </AppText>
-        ) : null}
-        {message ? (
-          <AppText variant="fact" color={tone}>
-            {message}
-          </AppText>
-        ) : null}
-      </Column>
-      {action ? <TextButton inline color={tone} {...action} /> : null}
+      <Row wrap gap={space.md} style={styles.rest}>
+        <Column gap={1} style={styles.words}>
+          {title ? (
+            <AppText variant="value" color={tone} style={styles.title}>
+              {title}
+            </AppText>
+          ) : null}
+          {message ? (
+            <AppText variant="fact" color={tone}>
+              {message}
+            </AppText>
+          ) : null}
+        </Column>
+        {action ? <TextButton inline color={tone} {...action} /> : null}
+      </Row>
     </Card>
   );
 }
@@ -35,5 +39,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderRadius: radii.nested,
   },
+  rest: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * textScale },
   title: { fontFamily: fonts.heavy },
 });

@@ -1,11 +1,20 @@
 import { StyleSheet } from "react-native";
 import { colors, fonts, radii, sizes } from "../../constants/tokens";
 import { feelSelection } from "../../lib/haptics";
+import { textScale } from "../../lib/textScale";
 import AppText from "./AppText";
 import Row from "./Row";
 import Touchable from "./Touchable";
 
-export default function Chip({ label, selected = false, icon: Icon, role, onPress, ...props }) {
+export default function Chip({
+  label,
+  selected = false,
+  icon: Icon,
+  role,
+  short,
+  onPress,
+  ...props
+}) {
   const ink = selected ? "onAccent" : "title";
   const press = () => {
     feelSelection();
@@ -21,7 +30,12 @@ export default function Chip({ label, selected = false, icon: Icon, role, onPres
     >
       <Row gap={6} style={[styles.pill, selected && styles.selected]}>
         {Icon ? <Icon size={14} color={colors[ink]} /> : null}
-        <AppText variant="fact" color={ink} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="fact"
+          color={ink}
+          numberOfLines={1}
+          style={[styles.label, short && styles.short]}
+        >
           {label}
         </AppText>
       </Row>
@@ -40,5 +54,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accentText, backgroundColor: colors.accentText },
-  label: { fontFamily: fonts.bold, flexShrink: 1, maxWidth: 250 },
+  label: { fontFamily: fonts.bold, flexShrink: 1 },
+  short: { maxWidth: 250 * textScale },
 });

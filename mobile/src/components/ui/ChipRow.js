@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { space } from "../../constants/tokens";
+import { showsSidewaysScrollbar } from "../../lib/platformStyles";
 import Row from "./Row";
 
 /** Chips that wrap, or with `scroll` one line of them that runs to the screen's edges. */
@@ -9,7 +10,7 @@ export default function ChipRow({ scroll, ...props }) {
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={showsSidewaysScrollbar}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >

@@ -14,6 +14,7 @@ export default function ChoiceChips({ label, options, value, onChange, multiple,
           role={multiple ? "checkbox" : "radio"}
           label={option.label}
           icon={option.icon}
+          short={scroll}
           selected={isChosen(option.value)}
           onPress={() => onChange(multiple ? toggled(option.value) : option.value)}
         />

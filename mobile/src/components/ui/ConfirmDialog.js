@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Modal } from "react-native-paper";
 import { colors, radii, space } from "../../constants/tokens";
+import { useEscape } from "../../hooks/useEscape";
 import AppText from "./AppText";
 import Button from "./Button";
 
@@ -15,10 +16,12 @@ export default function ConfirmDialog({
   answer,
 }) {
   const { t } = useTranslation();
+  const dismiss = () => answer(false);
+  useEscape(dismiss);
   return (
     <Modal
       visible
-      onDismiss={() => answer(false)}
+      onDismiss={dismiss}
       overlayAccessibilityLabel={t("close")}
       contentContainerStyle={styles.frame}
     >
@@ -27,19 +30,15 @@ export default function ConfirmDialog({
           <AppText variant="title" role="heading" aria-level={2}>
             {title}
           </AppText>
-          {message ? <AppText>{message}</AppText> : null}
           {content}
+          {message ? <AppText>{message}</AppText> : null}
         </ScrollView>
         <Button
           label={confirmLabel}
           variant={danger ? "danger" : "primary"}
           onPress={() => answer(true)}
         />
-        <Button
-          label={cancelLabel ?? t("cancel")}
-          variant="outline"
-          onPress={() => answer(false)}
-        />
+        <Button label={cancelLabel ?? t("cancel")} variant="outline" onPress={dismiss} />
       </View>
     </Modal>
   );

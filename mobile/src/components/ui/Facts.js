@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { colors, sizes, space } from "../../constants/tokens";
+import { textScale } from "../../lib/textScale";
 import AppText from "./AppText";
 import Row from "./Row";
 
@@ -11,7 +12,7 @@ export default function Facts({ items, style }) {
         .filter((item) => item?.text)
         .map(({ icon: Icon, text }, index) => (
           <Row key={index} gap={space.xs} align="flex-start" style={styles.shrink}>
-            <Icon size={sizes.fact} color={colors.body} style={styles.icon} />
+            <Icon size={sizes.fact * textScale} color={colors.body} style={styles.icon} />
             <AppText variant="fact" style={styles.shrink}>
               {text}
             </AppText>
@@ -23,5 +24,5 @@ export default function Facts({ items, style }) {
 
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
-  icon: { flexShrink: 0, marginTop: 2 },
+  icon: { flexShrink: 0, marginTop: 2 * textScale },
 });

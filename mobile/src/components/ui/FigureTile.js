@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { radii } from "../../constants/tokens";
+import { textScale } from "../../lib/textScale";
 import Card from "./Card";
 import Figure from "./Figure";
 import IconSquare from "./IconSquare";
@@ -15,5 +16,5 @@ export default function FigureTile({ icon, tone, label, value, children, ...prop
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, borderRadius: radii.tile },
+  tile: { flexGrow: 1, flexShrink: 1, flexBasis: 110 * textScale, borderRadius: radii.tile },
 });

@@ -6,12 +6,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes, space } from "../../constants/tokens";
+import { isTextLarge } from "../../lib/largeText";
 import { goBack } from "../../lib/navigation";
 import { currentMenu } from "../../lib/overlays";
 import AppText from "./AppText";
 import HeaderShortcuts from "./HeaderShortcuts";
 import IconButton from "./IconButton";
 import Row from "./Row";
+
+const FIT = { numberOfLines: isTextLarge ? 2 : 1, maxFontSizeMultiplier: 1.4 };
 
 export default function Header({ isTab, title, subtitle, right, menu = [], onBack = goBack }) {
   const { t } = useTranslation();
@@ -29,11 +32,11 @@ export default function Header({ isTab, title, subtitle, right, menu = [], onBac
       <Row gap={2} style={styles.bar}>
         {leading ? <IconButton size={sizes.navIcon} color={colors.title} {...leading} /> : null}
         <View style={[styles.titles, !leading && styles.alone, !hasTrailing && styles.last]}>
-          <AppText variant="title" role="heading" aria-level={1} numberOfLines={1}>
+          <AppText variant="title" role="heading" aria-level={1} {...FIT}>
             {title ?? t("appName")}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" numberOfLines={1}>
+            <AppText variant="caption" {...FIT}>
               {subtitle}
             </AppText>
           ) : null}

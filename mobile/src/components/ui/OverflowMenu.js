@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Modal } from "react-native-paper";
 import { colors, radii, sizes, space } from "../../constants/tokens";
+import { useEscape } from "../../hooks/useEscape";
 import { currentMenu } from "../../lib/overlays";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
@@ -10,12 +11,14 @@ const close = () => currentMenu.set(null);
 
 export default function OverflowMenu({ items }) {
   const { t } = useTranslation();
+  const besideColumn = Math.max(0, useWindowDimensions().width - sizes.column) / 2;
+  useEscape(close);
   return (
     <Modal
       visible
       onDismiss={close}
       overlayAccessibilityLabel={t("close")}
-      style={styles.layer}
+      style={[styles.layer, { paddingRight: besideColumn }]}
       contentContainerStyle={styles.frame}
     >
       <View role="dialog" aria-modal aria-label={t("more")}>

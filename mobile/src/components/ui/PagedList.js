@@ -23,10 +23,12 @@ export default function PagedList({
   empty,
   skeleton = <ListSkeleton />,
   gap = space.md,
+  listRef,
   ...props
 }) {
   const { t } = useTranslation();
-  const list = useRef(null);
+  const ownRef = useRef(null);
+  const list = listRef ?? ownRef;
   useScrollToTop(list);
   const isLoaded = hasContent(query);
 

@@ -1,44 +1,41 @@
-import { ScrollView, StyleSheet, View } from "react-native";
-import { colors, space } from "../../constants/tokens";
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../constants/tokens";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
+/** Tabs that do not fit go on a second line, so that none is hidden. */
 export default function SubTabs({ options, value, onChange }) {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.fill}
-    >
-      <View role="tablist" style={[styles.fill, styles.tabs]}>
-        {options.map((option) => {
-          const selected = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="tab"
-              aria-selected={selected}
-              onPress={() => onChange(option.value)}
-              style={[styles.tab, selected && styles.selected]}
+    <View role="tablist" style={styles.bar}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, selected && styles.selected]}
+          >
+            <AppText
+              variant="label"
+              color={selected ? "accentText" : "muted"}
+              maxFontSizeMultiplier={1.5}
+              center
             >
-              <AppText variant="label" color={selected ? "accentText" : "muted"} center>
-                {option.count ? `${option.label} ${option.count}` : option.label}
-              </AppText>
-            </Touchable>
-          );
-        })}
-      </View>
-    </ScrollView>
+              {option.count ? `${option.label} ${option.count}` : option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flexGrow: 1 },
-  tabs: { flexDirection: "row" },
   bar: {
-    flexGrow: 0,
-    flexShrink: 0,
+    flexDirection: "row",
+    flexWrap: "wrap",
     borderBottomWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
@@ -47,7 +44,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 45,
     justifyContent: "center",
-    paddingHorizontal: space.sm,
+    paddingHorizontal: 5,
     borderBottomWidth: 2,
     borderColor: "transparent",
   },

@@ -16,5 +16,5 @@ export default function TextButton({ label, color = "accentText", inline, style,
 
 const styles = StyleSheet.create({
   target: { minHeight: sizes.target, minWidth: sizes.target, justifyContent: "center" },
-  inline: { marginVertical: -12 },
+  inline: { marginVertical: -12, alignItems: "flex-end" },
 });

@@ -31,5 +31,5 @@ export default function TitleBlock({ title, subtitle, right, color, lines = 2 })
 
 const styles = StyleSheet.create({
   both: { flex: 1 },
-  besideRight: { flexGrow: 1, flexShrink: 1, flexBasis: 96 * textScale },
+  besideRight: { flexGrow: 1, flexShrink: 1, flexBasis: 112 * textScale },
 });

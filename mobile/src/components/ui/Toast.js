@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
   },
   passive: { pointerEvents: "none" },
   icon: { flexShrink: 0 },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: sizes.column - 160 },
 });

@@ -14,7 +14,7 @@ export default {
     match: { title: "Gigs that fit", detail: "Ranked by your category, distance and fee." },
     sign: { title: "Clear terms", detail: "One contract, signed by both sides." },
     pay: {
-      title: "Paid before the show",
+      title: "Fee secured up front",
       detail: "The fee is held until the performance is done.",
     },
   },

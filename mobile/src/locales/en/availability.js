@@ -1,6 +1,6 @@
 export default {
   title: "Availability",
-  howTo: "Tap a day, or a first and a last.",
+  howTo: "Tap a day to block or free it, or a first and a last.",
   selected: "Selected",
   booked: "Booked",
   blocked: "Blocked",

@@ -32,7 +32,6 @@ export default {
     answered: "Answered",
     none: { all: "No bids yet", pending: "No bid is waiting", answered: "No answers yet" },
     noneHint: "Bid on a gig, and follow it here until it has an answer.",
-    findGigs: "Find gigs",
   },
   form: {
     yourBid: "Your bid",
@@ -88,7 +87,7 @@ export default {
     overBudget: "{{amount}} over budget",
     underBudget: "Under budget",
     away: "{{distance}} away",
-    local: "Local",
+    local: "Nearby",
     overlap: "Overlaps a booking",
     shortlist: "Shortlist {{act}}",
     unshortlist: "Take {{act}} off the shortlist",

@@ -1,6 +1,7 @@
 export default {
   booking: "Booking",
   overlap: "Overlaps a booking",
+  awaitsOrganizer: "Organizer to confirm the show",
   groups: { upcoming: "Upcoming", awaiting: "Awaiting action", past: "Past" },
   list: {
     search: "Search bookings",
@@ -25,8 +26,6 @@ export default {
     },
     search: { title: "No booking matches", message: "Try an event, act, organizer or venue." },
     calendar: { title: "Nothing booked", message: "Choose another day or month." },
-    findGigs: "Find gigs",
-    postGig: "Post a gig",
   },
   situations: {
     send: {
@@ -36,6 +35,7 @@ export default {
     sign: {
       title: "Your turn: sign the contract",
       message: "Both sides sign version {{version}}, then the organizer pays.",
+      message_organizer: "Both sides sign version {{version}}, then you pay.",
     },
     pay: {
       title: "Your turn: pay to confirm",
@@ -73,8 +73,16 @@ export default {
       title: "On hold with support",
       message: "The money stays in escrow until support decides.",
     },
-    performed: { title: "Performed", message: "All that is left is the payout to {{act}}." },
-    paid_out: { title: "All done", message: "{{act}} has been paid." },
+    performed: {
+      title: "Performed",
+      message: "All that is left is the payout to {{act}}.",
+      message_talent: "All that is left is your payout.",
+    },
+    paid_out: {
+      title: "All done",
+      message: "{{act}} has been paid.",
+      message_talent: "You have been paid.",
+    },
     cancelled: { title: "This booking was cancelled", message: "The date is free again." },
   },
   timeline: {
@@ -132,7 +140,6 @@ export default {
     bookAgain: "Book again",
   },
   event: {
-    title: "Event",
     gig: "View the gig",
     gigHint: "Description and requirements",
     helpHint: "Ask support about this booking",
@@ -149,7 +156,7 @@ export default {
     done: "Paid. The booking is confirmed.",
   },
   confirm: {
-    title: "Did {{act}} perform?",
+    title: "Did the act perform?",
     subtitle: "Confirming releases the fee. It cannot be undone.",
     released: "Released to {{act}}",
     action: "Release the fee",
@@ -162,6 +169,7 @@ export default {
     early: "You are cancelling in time, so everything is refunded.",
     late: "Free cancellation ended on {{until}}, so the act receives {{percent}} of the fee.",
     byAct: "The act is not paid, and the cancellation shows on its track record.",
+    byAct_talent: "You are not paid, and the cancellation shows on your track record.",
     changed: "The amounts have changed",
     changedHint: "Check them, then confirm again.",
     reason: "Reason (optional)",

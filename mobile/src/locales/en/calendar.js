@@ -3,7 +3,7 @@ export default {
   views: { month: "Month", agenda: "Agenda" },
   show: "Whose calendar",
   kinds: { confirmed: "Confirmed", pending: "Pending", blocked: "Blocked" },
-  sources: { booking: "Unconfirmed", offer: "Offer", bid: "Bid", block: "Blocked" },
+  sources: { booking: "Pending", offer: "Offer", bid: "Bid", block: "Blocked" },
   counts: {
     confirmed_one: "{{count}} confirmed",
     confirmed_other: "{{count}} confirmed",
@@ -25,7 +25,7 @@ export default {
     day: "Nothing on {{day}}",
     month: "Nothing this month",
     agenda: "Nothing in the coming year",
-    message: "Bookings, offers, bids and blocked days show here. Find gigs in Discover.",
+    message: "Bookings, offers, bids and blocked days show here.",
   },
   feed: {
     open: "Subscribe",

@@ -1,7 +1,6 @@
 export default {
   noChats: "No chats yet",
   howChatsStart: "Every offer and every booking gets a chat of its own.",
-  findGigs: "Find gigs",
   findTalent: "Find talent",
   noMessages: "No messages yet",
   sayHello: "Use this chat to settle load-in, set times and anything else about the event.",

@@ -37,9 +37,10 @@ export default {
     settings: "Settings",
     notifications: "Notifications",
   },
+  findWork: { postGig: "Post a gig", addAct: "Add talent", findGigs: "Find gigs" },
   offline: {
     title: "You're offline",
-    strip: "No connection · showing what was saved",
+    strip: "No connection",
     restored: "Back online",
     nothingSaved: "This will load as soon as the connection is back.",
   },

@@ -12,12 +12,13 @@ export default {
     offers: "Pending offers",
     chats: "Unread chats",
     paidOut: "Paid out",
+    paidOut_representative: "Paid to acts",
     spent: "Total paid",
   },
   needs: {
     offer: { title: "Answer offer, {{amount}}" },
     counter: { title: "Answer counter, {{amount}}" },
-    send: { title: "Send the contract", tag: "Draft" },
+    send: { title: "Send the contract", tag: "Send" },
     sign: { title: "Sign contract, version {{version}}", tag: "Sign" },
     pay: { title: "Pay {{amount}} to confirm", tag: "Pay" },
     confirm: { title: "Confirm performance", tag: "Confirm" },
@@ -48,6 +49,7 @@ export default {
     },
     agencyAccount: { title: "Add the agency's account", why: "Your commission is paid there" },
     firstAct: { title: "Add your first act", why: "Create a profile, or invite a performer" },
+    firstGig: { title: "Post your first gig", why: "Acts nearby will start to bid" },
     card: { title: "Save a card", why: "It is charged only for a signed booking" },
   },
 };

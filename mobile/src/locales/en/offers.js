@@ -97,7 +97,9 @@ export default {
   accept: {
     action: "Accept {{amount}}",
     title: "Accept {{amount}}?",
-    message: "This makes a draft contract. Payment comes after both sides have signed it.",
+    message:
+      "This makes a draft contract. Once both sides sign, the organizer pays, and the fee is held until after the show.",
+    message_organizer: "This makes a draft contract. You pay once you have both signed it.",
     confirm: "Accept",
     done: "Accepted. The contract is ready to review.",
   },

@@ -41,7 +41,7 @@ export default {
     field: "Card number",
     save: "Save card",
     saved: "Card saved",
-    testNumbers: "No real money moves. {{works}} pays; {{fails}} is declined.",
+    testNumbers: "No real money moves.\n{{works}} pays.\n{{fails}} is declined.",
   },
   payoutAccount: {
     title: "Connect a payout account",
@@ -49,7 +49,7 @@ export default {
     field: "Account number",
     save: "Save account",
     saved: "Payout account saved",
-    testNumbers: "No real money moves. {{works}} is paid; {{fails}} fails.",
+    testNumbers: "No real money moves.\n{{works}} is paid.\n{{fails}} fails.",
   },
   testPayments: { title: "Test payments", message: "No real money moves.", fillIn: "Fill in" },
 };

@@ -4,7 +4,7 @@ export default {
   another: "Another file",
   intro: "Bring your acts from a spreadsheet",
   introLimits:
-    "CSV or Excel (.xlsx), up to {{acts}} acts and {{size}} MB. You check every row before anything is saved.",
+    "CSV or Excel (.xlsx), up to {{acts}} acts and {{size}}\u00a0MB. You check every row before anything is saved.",
   whatItReads: "What it reads",
   required: "Each act needs a name, a category and a city.",
   optional:

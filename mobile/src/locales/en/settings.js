@@ -8,13 +8,13 @@ export default {
   cards: { title: "Cards", detail: "What you pay bookings with" },
   payout: { title: "Payout account", detail: "Where your earnings go" },
   verify: {
-    needed: "Your address is not verified",
+    needed: "Your e-mail is not verified",
     open: "Verify",
-    title: "Verify your address",
+    title: "Verify your e-mail",
     message: "Enter the code that we mailed to {{email}}.",
-    action: "Verify address",
+    action: "Verify e-mail",
     sent: "A new code is on its way",
-    done: "Address verified",
+    done: "E-mail verified",
   },
   groups: {
     matches: { title: "Matching gigs", detail: "New gigs that score well" },

@@ -18,8 +18,8 @@ export default {
   commission: "Commission",
   net: "Net",
   netToActs: "Net to talent",
-  settled_one: "{{count}} booking",
-  settled_other: "{{count}} bookings",
+  settled_one: "{{count}} settled",
+  settled_other: "{{count}} settled",
   settledOn: "Settled {{day}}",
   inEscrow: "Still in escrow",
   inEscrowHint: "Paid in, not settled yet",
@@ -31,6 +31,6 @@ export default {
   export: "Export CSV",
   empty: {
     title: "Nothing settled in this period",
-    message: "A booking shows here once the organizer has paid. Try a longer period.",
+    message: "A booking shows here once the organizer has paid.",
   },
 };

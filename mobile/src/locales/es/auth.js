@@ -14,7 +14,7 @@ export default {
   points: {
     match: { title: "Eventos a tu medida", detail: "Ordenados por categoría, distancia y caché." },
     sign: { title: "Condiciones claras", detail: "Un contrato, firmado por ambas partes." },
-    pay: { title: "Pago antes de actuar", detail: "El importe se retiene hasta la actuación." },
+    pay: { title: "Pago garantizado", detail: "Queda en depósito hasta después de actuar." },
   },
   demo: {
     label: "Explora con datos de ejemplo",

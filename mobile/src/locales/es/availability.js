@@ -1,6 +1,6 @@
 export default {
   title: "Disponibilidad",
-  howTo: "Toca un día, o el primero y el último.",
+  howTo: "Toca un día para bloquearlo o liberarlo, o el primero y el último.",
   selected: "Seleccionado",
   booked: "Con reserva",
   blocked: "Bloqueado",

@@ -36,7 +36,6 @@ export default {
       answered: "Aún no hay respuestas",
     },
     noneHint: "Envía una propuesta a un evento y síguela aquí hasta que tenga respuesta.",
-    findGigs: "Buscar eventos",
   },
   form: {
     yourBid: "Tu propuesta",
@@ -92,7 +91,7 @@ export default {
     overBudget: "{{amount}} de más",
     underBudget: "Bajo presupuesto",
     away: "A {{distance}}",
-    local: "Local",
+    local: "Muy cerca",
     overlap: "Coincide con una reserva",
     shortlist: "Preseleccionar a {{act}}",
     unshortlist: "Quitar a {{act}} de la preselección",

@@ -1,6 +1,7 @@
 export default {
   booking: "Reserva",
   overlap: "Coincide con una reserva",
+  awaitsOrganizer: "Falta confirmar la actuación",
   groups: { upcoming: "Próximas", awaiting: "Pendientes", past: "Pasadas" },
   list: {
     search: "Buscar reservas",
@@ -28,8 +29,6 @@ export default {
       message: "Prueba con un evento, artista, organizador o lugar.",
     },
     calendar: { title: "Nada reservado", message: "Elige otro día u otro mes." },
-    findGigs: "Buscar eventos",
-    postGig: "Publicar un evento",
   },
   situations: {
     send: {
@@ -39,6 +38,7 @@ export default {
     sign: {
       title: "Te toca: firma el contrato",
       message: "Ambas partes firman la versión {{version}} y después paga el organizador.",
+      message_organizer: "Ambas partes firman la versión {{version}} y después pagas tú.",
     },
     pay: {
       title: "Te toca: paga para confirmar",
@@ -76,8 +76,16 @@ export default {
       title: "Retenida por soporte",
       message: "El dinero sigue en depósito hasta que soporte decida.",
     },
-    performed: { title: "Actuación realizada", message: "Solo falta el pago a {{act}}." },
-    paid_out: { title: "Todo listo", message: "{{act}} ya cobró." },
+    performed: {
+      title: "Actuación realizada",
+      message: "Solo falta el pago a {{act}}.",
+      message_talent: "Solo falta tu cobro.",
+    },
+    paid_out: {
+      title: "Todo listo",
+      message: "{{act}} ya cobró.",
+      message_talent: "Ya has cobrado.",
+    },
     cancelled: { title: "Esta reserva se canceló", message: "La fecha vuelve a estar libre." },
   },
   timeline: {
@@ -127,7 +135,7 @@ export default {
     sign: "Revisar y firmar",
     pay: "Pagar {{total}}",
     "confirm-performed": "Confirmar actuación",
-    edit: "Editar",
+    edit: "Editar condiciones",
     cancel: "Cancelar reserva",
     dispute: "Informar de un problema",
     chat: "Abrir el chat",
@@ -135,7 +143,6 @@ export default {
     bookAgain: "Volver a contratar",
   },
   event: {
-    title: "Evento",
     gig: "Ver el evento",
     gigHint: "Descripción y requisitos",
     helpHint: "Pregunta a soporte sobre esta reserva",
@@ -152,9 +159,9 @@ export default {
     done: "Pagada. La reserva está confirmada.",
   },
   confirm: {
-    title: "¿Actuó {{act}}?",
+    title: "¿Se realizó la actuación?",
     subtitle: "Al confirmar se libera el caché. No se puede deshacer.",
-    released: "Se libera a {{act}}",
+    released: "Se paga a {{act}}",
     action: "Liberar el caché",
     done: "Confirmada. El caché va en camino.",
   },
@@ -165,6 +172,7 @@ export default {
     early: "Cancelas a tiempo, así que se reembolsa todo.",
     late: "La cancelación gratuita terminó el {{until}}: el artista recibe el {{percent}} del caché.",
     byAct: "El artista no cobra y la cancelación queda en su historial.",
+    byAct_talent: "No cobras y la cancelación queda en tu historial.",
     changed: "Los importes han cambiado",
     changedHint: "Revísalos y vuelve a confirmar.",
     reason: "Motivo (opcional)",

@@ -3,7 +3,7 @@ export default {
   views: { month: "Mes", agenda: "Agenda" },
   show: "Calendario de",
   kinds: { confirmed: "Confirmado", pending: "Pendiente", blocked: "Bloqueado" },
-  sources: { booking: "Sin confirmar", offer: "Oferta", bid: "Propuesta", block: "Bloqueado" },
+  sources: { booking: "Pendiente", offer: "Oferta", bid: "Propuesta", block: "Bloqueado" },
   counts: {
     confirmed_one: "{{count}} confirmado",
     confirmed_other: "{{count}} confirmados",
@@ -14,9 +14,9 @@ export default {
   },
   notAvailable: "No disponible",
   clash: "Conflicto",
-  clashes_one: "{{count}} cita en conflicto",
-  clashes_other: "{{count}} citas en conflicto",
-  showClashes: "Ver estas",
+  clashes_one: "{{count}} compromiso en conflicto",
+  clashes_other: "{{count}} compromisos en conflicto",
+  showClashes: "Ver",
   showAll: "Ver todo",
   notLoaded: "Este mes no se ha cargado. Los días sin marca pueden estar ocupados.",
   truncated: "Hay más de lo que cabe aquí. Elige un artista o un mes.",
@@ -25,8 +25,7 @@ export default {
     day: "Nada el {{day}}",
     month: "Nada este mes",
     agenda: "Nada en el próximo año",
-    message:
-      "Aquí aparecen reservas, ofertas, propuestas y días bloqueados. Busca eventos en Descubrir.",
+    message: "Aquí aparecen reservas, ofertas, propuestas y días bloqueados.",
   },
   feed: {
     open: "Suscribirse",

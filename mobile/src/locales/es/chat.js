@@ -1,7 +1,6 @@
 export default {
   noChats: "Aún no hay chats",
   howChatsStart: "Cada oferta y cada reserva tienen su propio chat.",
-  findGigs: "Buscar eventos",
   findTalent: "Buscar artistas",
   noMessages: "Aún no hay mensajes",
   sayHello:

@@ -37,9 +37,10 @@ export default {
     settings: "Ajustes",
     notifications: "Notificaciones",
   },
+  findWork: { postGig: "Publicar un evento", addAct: "Añadir artista", findGigs: "Buscar eventos" },
   offline: {
     title: "No tienes conexión",
-    strip: "Sin conexión · se muestra lo guardado",
+    strip: "Sin conexión",
     restored: "Conexión recuperada",
     nothingSaved: "Se cargará en cuanto vuelva la conexión.",
   },
@@ -98,7 +99,11 @@ export default {
       hours_other: "{{count}} horas",
       days: "{{count}} días",
     },
-    left: { minutes: "En {{count}} min", hours: "En {{count}} h", days: "En {{count}} días" },
+    left: {
+      minutes: "Quedan {{count}} min",
+      hours: "Quedan {{count}} h",
+      days: "Quedan {{count}} días",
+    },
     ago: { minutes: "Hace {{count}} min", hours: "Hace {{count}} h", days: "Hace {{count}} días" },
   },
 };

@@ -1,8 +1,14 @@
 export default {
   title: "Contrato",
   version: "Versión {{version}}",
-  freeUntil: "Cancelación gratuita hasta el {{until}}",
+  freeUntil: "El organizador puede cancelar gratis hasta el {{until}}",
+  freeUntil_organizer: "Cancelación gratuita hasta el {{until}}",
+  writtenIn: {
+    en: "Este contrato está en inglés, el idioma del organizador.",
+    es: "Este contrato está en español, el idioma del organizador.",
+  },
   export: "Contrato en PDF",
+  edit: "Editar",
   send: "Enviar a firmar",
   sent: "Enviado. Ambas partes ya pueden firmar.",
   versions: "Versiones",
@@ -43,7 +49,8 @@ export default {
     saved: "Guardado como versión {{version}}",
     locked: "Estas condiciones ya no se pueden cambiar.",
     depositHint: "El anticipo es una línea de la factura. Se paga junto con el resto.",
-    hoursBefore: "horas antes del inicio",
+    hours: "horas",
+    windowHint: "Se cuentan hacia atrás desde el inicio.",
     alwaysFree: "El organizador puede cancelar con reembolso total hasta el inicio.",
     cancellingCosts:
       "Si el organizador cancela después del {{until}}, el artista recibe {{amount}}.",
@@ -56,7 +63,7 @@ export default {
     keep: "Empezar mis próximos contratos con estas condiciones",
     keepHint: "Guarda el anticipo, las condiciones de cancelación y las cláusulas.",
     kept: "Condiciones guardadas para tus próximos contratos",
-    restore: "Usar mis condiciones habituales",
+    restore: "Usar las habituales",
     clears: {
       title: "¿Borrar las firmas?",
       message: "Ambas partes tendrán que firmar la versión {{version}}.",

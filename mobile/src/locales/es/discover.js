@@ -52,7 +52,8 @@ export default {
     adds_other: "Con {{distance}} más hay otros {{gigs}} eventos",
     action: "Ampliar",
     done: "El radio de viaje ahora es de {{radius}}",
-    nothing: "Por ahora tampoco hay ninguno a menos de {{radius}}.",
+    nothing:
+      "Por ahora tampoco hay ninguno a menos de {{radius}}. Los avisos, en Preferencias, te informan de los nuevos.",
   },
   tags: {
     yourCategory: "Tu categoría",
@@ -70,11 +71,12 @@ export default {
   },
   roster: {
     free: "{{act}}",
-    booked: "{{act}} · con reserva",
-    blocked: "{{act}} · día bloqueado",
-    pending: "{{act}} · con propuesta",
-    accepted: "{{act}} · con plaza",
+    booked: "Con reserva · {{act}}",
+    blocked: "Día bloqueado · {{act}}",
+    pending: "Con propuesta · {{act}}",
+    accepted: "Con plaza · {{act}}",
     more: "+{{count}} más",
+    moreWithBids: "+{{count}} más · {{bids}} con propuesta",
   },
   score: {
     outOf: "Puntuación: {{score}} de 100",
@@ -114,7 +116,7 @@ export default {
   preferences: {
     title: "Preferencias",
     subtitle: "Los eventos se ordenan con estos datos del perfil de {{act}}.",
-    whose: "¿Las preferencias de quién?",
+    whose: "Elige un artista",
     edit: "Editar preferencias",
     homeCity: "Ciudad base",
     feeMin: "Caché desde",

@@ -4,7 +4,7 @@ export default {
   whatFor:
     "Pregunta por una reserva, un pago o cómo funciona algo. Tus conversaciones se guardan aquí.",
   howItWorks: "Te avisaremos cuando haya una respuesta.",
-  attached: "Se adjunta esta reserva, con su contrato y su cronología.",
+  attached: "Se adjunta esta reserva, con su contrato y su historial.",
   question: "Tu pregunta",
   send: "Enviar",
   status: { waiting: "En espera", answered: "Respondida", closed: "Cerrada" },

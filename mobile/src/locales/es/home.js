@@ -12,12 +12,13 @@ export default {
     offers: "Ofertas",
     chats: "Chats sin leer",
     paidOut: "Cobrado",
+    paidOut_representative: "Neto de artistas",
     spent: "Total pagado",
   },
   needs: {
     offer: { title: "Responder oferta, {{amount}}" },
     counter: { title: "Responder contraoferta, {{amount}}" },
-    send: { title: "Enviar el contrato", tag: "Borrador" },
+    send: { title: "Enviar el contrato", tag: "Enviar" },
     sign: { title: "Firmar contrato, versión {{version}}", tag: "Firmar" },
     pay: { title: "Pagar {{amount}} para confirmar", tag: "Pagar" },
     confirm: { title: "Confirmar la actuación", tag: "Confirmar" },
@@ -52,6 +53,10 @@ export default {
     },
     agencyAccount: { title: "Añade la cuenta de la agencia", why: "Tu comisión se paga ahí" },
     firstAct: { title: "Añade tu primer artista", why: "Crea un perfil o invita a un artista" },
+    firstGig: {
+      title: "Publica tu primer evento",
+      why: "Los artistas cercanos enviarán propuestas",
+    },
     card: { title: "Guarda una tarjeta", why: "Solo se cobra por una reserva firmada" },
   },
 };

@@ -95,12 +95,15 @@ export default {
     expired: "Vencida",
     expires: "Caduca si no hay respuesta",
     byYou: "por ti",
-    forAct: "{{name}} por {{act}}",
+    forAct: "{{name}} en nombre de {{act}}",
   },
   accept: {
     action: "Aceptar {{amount}}",
     title: "¿Aceptar {{amount}}?",
-    message: "Se crea un borrador de contrato. El pago llega cuando ambas partes lo hayan firmado.",
+    message:
+      "Se crea un borrador de contrato. Tras las firmas, el organizador paga y el caché queda en depósito hasta después de actuar.",
+    message_organizer:
+      "Se crea un borrador de contrato. Pagas cuando lo hayan firmado ambas partes.",
     confirm: "Aceptar",
     done: "Aceptada. Ya puedes revisar el contrato.",
   },

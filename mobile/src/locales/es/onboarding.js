@@ -9,9 +9,9 @@ export default {
   role: {
     heading: "¿Qué te trae por aquí?",
     message: "Cada cuenta tiene un solo rol y no se puede cambiar después.",
-    talent: "Actúo, y quiero encontrar eventos y responder a ofertas.",
-    representative: "Soy agente o mánager, y consigo trabajo para varios artistas.",
-    organizer: "Organizo eventos, y quiero contratar artistas.",
+    talent: "Actúo y quiero encontrar eventos y responder a ofertas.",
+    representative: "Soy agente o mánager y consigo trabajo para varios artistas.",
+    organizer: "Organizo eventos y quiero contratar artistas.",
   },
   details: {
     talent: {
@@ -44,7 +44,7 @@ export default {
     field: "Número de tarjeta",
     save: "Guardar tarjeta",
     saved: "Tarjeta guardada",
-    testNumbers: "No se mueve dinero real. {{works}} paga; {{fails}} se rechaza.",
+    testNumbers: "No se mueve dinero real.\n{{works}} paga.\n{{fails}} se rechaza.",
   },
   payoutAccount: {
     title: "Conecta una cuenta de cobro",
@@ -52,7 +52,7 @@ export default {
     field: "Número de cuenta",
     save: "Guardar cuenta",
     saved: "Cuenta de cobro guardada",
-    testNumbers: "No se mueve dinero real. {{works}} cobra; {{fails}} falla.",
+    testNumbers: "No se mueve dinero real.\n{{works}} cobra.\n{{fails}} falla.",
   },
   testPayments: {
     title: "Pagos de prueba",

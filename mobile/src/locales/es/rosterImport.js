@@ -4,7 +4,7 @@ export default {
   another: "Otro archivo",
   intro: "Trae a tus artistas desde una hoja de cálculo",
   introLimits:
-    "CSV o Excel (.xlsx), hasta {{acts}} artistas y {{size}} MB. Revisas cada fila antes de guardar nada.",
+    "CSV o Excel (.xlsx), hasta {{acts}} artistas y {{size}}\u00a0MB. Podrás revisar cada fila antes de guardar.",
   whatItReads: "Qué se lee",
   required: "Cada artista necesita nombre, categoría y ciudad.",
   optional:
@@ -31,7 +31,7 @@ export default {
   leftOut_other:
     "Estas {{count}} filas se quedaron fuera. Corrígelas en tu archivo y vuelve a importarlo.",
   openRoster: "Abrir cartera",
-  counts: { create: "Nuevos", update: "Cambios", unchanged: "Igual", error: "Errores" },
+  counts: { create: "Nuevos", update: "Cambios", unchanged: "Iguales", error: "Errores" },
   outcomes: { create: "Nuevo", update: "Cambia", unchanged: "Sin cambios", error: "Error" },
   line: "Línea {{line}}",
   noName: "Sin nombre",

@@ -5,8 +5,8 @@ export default {
   mailOff:
     "Este servidor tiene el correo desactivado: no verifica direcciones ni restablece contraseñas.",
   credits: "Datos de ciudades de GeoNames, con licencia CC BY 4.0.",
-  cards: { title: "Tarjetas", detail: "Con qué pagas las reservas" },
-  payout: { title: "Cuenta de cobro", detail: "Adónde llegan tus ingresos" },
+  cards: { title: "Tarjetas", detail: "Para pagar tus reservas" },
+  payout: { title: "Cuenta de cobro", detail: "Donde recibes tus ingresos" },
   verify: {
     needed: "Tu correo no está verificado",
     open: "Verificar",
@@ -31,7 +31,7 @@ export default {
     title: "¿Eliminar tu cuenta?",
     notYet: "Todavía no es posible",
     ends: {
-      title: "Termina de inmediato",
+      title: "Qué termina de inmediato",
       detail:
         "Tus propuestas y ofertas abiertas, las reservas sin pagar y tu representación. Se cierran todas tus sesiones.",
       detail_organizer:
@@ -40,11 +40,11 @@ export default {
         "Tu cartera y los perfiles que creaste, con sus propuestas, ofertas y reservas sin pagar. Los artistas con cuenta propia conservan las suyas, y tú renuncias a esa comisión.",
     },
     erased: {
-      title: "Se borra en 30 días como máximo",
+      title: "Qué se borra en 30 días como máximo",
       detail: "Tu perfil, tus imágenes y tus datos personales. Tus mensajes quedan anónimos.",
     },
     kept: {
-      title: "Se conserva",
+      title: "Qué se conserva",
       detail:
         "Las facturas, los contratos firmados y el registro de pagos, que la otra parte también necesita.",
     },

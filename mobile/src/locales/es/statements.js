@@ -18,8 +18,8 @@ export default {
   commission: "Comisión",
   net: "Neto",
   netToActs: "Neto para artistas",
-  settled_one: "{{count}} reserva",
-  settled_other: "{{count}} reservas",
+  settled_one: "{{count}} liquidada",
+  settled_other: "{{count}} liquidadas",
   settledOn: "Liquidada el {{day}}",
   inEscrow: "Aún en depósito",
   inEscrowHint: "Pagado, sin liquidar",
@@ -31,6 +31,6 @@ export default {
   export: "Exportar CSV",
   empty: {
     title: "Nada liquidado en este periodo",
-    message: "Una reserva aparece aquí cuando el organizador la paga. Prueba un periodo más largo.",
+    message: "Una reserva aparece aquí cuando el organizador la paga.",
   },
 };

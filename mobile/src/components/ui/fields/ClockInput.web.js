@@ -1,4 +1,5 @@
 import { StyleSheet, unstable_createElement as createElement } from "react-native";
+import { colors } from "../../../constants/tokens";
 import { pillStyles } from "./pillStyles";
 
 export default function ClockInput({ mode, label, value, onChange, invalid }) {
@@ -9,7 +10,13 @@ export default function ClockInput({ mode, label, value, onChange, invalid }) {
     "aria-label": label,
     "aria-invalid": invalid,
     onChange: (event) => onChange(event.target.value),
-    style: [pillStyles.pill, pillStyles.text, styles.input, invalid && pillStyles.invalid],
+    style: [
+      pillStyles.pill,
+      pillStyles.text,
+      styles.input,
+      !value && styles.empty,
+      invalid && pillStyles.invalid,
+    ],
   });
 }
 
@@ -25,4 +32,5 @@ const styles = StyleSheet.create({
     borderStyle: "solid",
     fontSize: 14,
   },
+  empty: { color: colors.muted },
 });

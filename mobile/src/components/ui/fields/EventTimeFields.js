@@ -58,7 +58,7 @@ export default function EventTimeFields({ startName = "startAt", endName = "endA
     <>
       {input("date", "date", start.typed.date, (date) => enterStart({ date }), dateError)}
       <FieldFrame hint={summary || t("fields.venueTime")}>
-        <Row align="flex-start">
+        <Row wrap align="flex-start">
           {input("startTime", "time", start.typed.time, (time) => enterStart({ time }), timeError)}
           {input("endTime", "time", end.typed.time, (time) => enterEnd(time), end.error)}
         </Row>

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../hooks/useFormat";
 import { useVenueTime } from "../../../hooks/useVenueTime";
-import Column from "../Column";
 import Row from "../Row";
 import ClockInput from "./ClockInput";
 import FieldFrame from "./FieldFrame";
@@ -16,9 +15,9 @@ export default function VenueTimeField({ name, label, hint, timeZone }) {
   const inWords = moment && format.moment(moment, zone);
   return (
     <FieldFrame label={label} hint={[inWords, hint].filter(Boolean).join(" · ")} error={error}>
-      <Row>
+      <Row wrap>
         {["date", "time"].map((mode) => (
-          <Column key={mode} grow>
+          <FieldFrame key={mode} grow>
             <ClockInput
               mode={mode}
               label={t(`fields.${mode}Of`, { label })}
@@ -26,7 +25,7 @@ export default function VenueTimeField({ name, label, hint, timeZone }) {
               onChange={(value) => enter({ date: typed.date, time: typed.time, [mode]: value })}
               invalid={Boolean(error)}
             />
-          </Column>
+          </FieldFrame>
         ))}
       </Row>
       <RepeatedTimeChoice venueTime={venueTime} />

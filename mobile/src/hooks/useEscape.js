@@ -1,0 +1,2 @@
+/** On a phone, Paper's modal answers the back button itself. */
+export function useEscape() {}
