@@ -5,9 +5,17 @@ const PIXEL_SEGMENTS = new Set([BASELINE_FRAME, HUFFMAN_TABLES, QUANTIZATION, RE
 
 // These say what colours the numbers stand for. The lengths leave no room for a preview picture.
 const COLOUR_SEGMENT = /^\xff(\xe0\0\x10JFIF\0|\xee\0\x0eAdobe|\xe2..ICC_PROFILE\0)/s;
-const MARKER_AFTER_SCAN = /\xff[^\0\xd0-\xd7]/;
 
+const isRestart = (marker) => marker >= 0xd0 && marker <= 0xd7;
 const isMetadata = (marker) => marker === COMMENT || (marker >= 0xe0 && marker <= 0xef);
+
+/** Inside a scan, 0xff is followed by a zero or by a restart marker. */
+function markerAfterScan(jpeg, start) {
+  let position = jpeg.indexOf(0xff, start);
+  while (position >= 0 && (jpeg[position + 1] === 0 || isRestart(jpeg[position + 1])))
+    position = jpeg.indexOf(0xff, position + 2);
+  return position;
+}
 
 /**
  * A baseline JPEG's pixels and colours, copied without decoding. All else is left behind, including
@@ -26,8 +34,7 @@ export function withoutMetadata(jpeg) {
     else if (!isMetadata(marker)) return;
     position += segment.length;
   }
-  const scan = jpeg.subarray(position);
-  const length = scan.toString("latin1").search(MARKER_AFTER_SCAN);
-  if (length < 0 || scan[length + 1] !== END) return;
-  return Buffer.concat([...kept, scan.subarray(0, length + 2)]);
+  const end = markerAfterScan(jpeg, position);
+  if (end < 0 || jpeg[end + 1] !== END) return;
+  return Buffer.concat([...kept, jpeg.subarray(position, end + 2)]);
 }
