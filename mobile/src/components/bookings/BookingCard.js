@@ -5,6 +5,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
 import { nextMoveOf, situationOf } from "../../utils/bookingSituation";
+import { shortName } from "../../utils/shortName";
 import { ListCard, Row, StatusPill, Tag } from "../ui";
 
 /** A row of GET /bookings, which opens its booking. */
@@ -19,7 +20,7 @@ export default function BookingCard({ booking }) {
     <ListCard
       testID="booking-card"
       title={booking.title}
-      subtitle={`${party} · ${booking.venueName}`}
+      subtitle={`${shortName(party)} · ${booking.venueName}`}
       right={<StatusPill kind="booking" status={booking.status} />}
       facts={[
         { icon: CalendarDays, text: format.day(performanceAt, timeZone) },

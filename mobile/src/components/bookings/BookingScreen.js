@@ -8,6 +8,7 @@ import { useCards, usePayoutAccounts } from "../../hooks/usePaymentMethods";
 import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
 import { findListedRow } from "../../utils/findListedRow";
+import { shortName } from "../../utils/shortName";
 import { DetailSkeleton, QueryBoundary, Screen } from "../ui";
 import { hasContent } from "../ui/QueryBoundary";
 import BookingDetails from "./BookingDetails";
@@ -59,7 +60,9 @@ export default function BookingScreen() {
     <Screen
       refreshable
       title={booking?.title ?? t("booking")}
-      subtitle={booking && `${party} · ${format.moment(booking.performanceAt, booking.timeZone)}`}
+      subtitle={
+        booking && `${shortName(party)} · ${format.moment(booking.performanceAt, booking.timeZone)}`
+      }
       menu={menu}
       footer={booking && <BookingFooter booking={booking} onStart={start} />}
     >

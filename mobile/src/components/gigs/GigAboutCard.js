@@ -1,6 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
+import { isTextLarge } from "../../lib/largeText";
 import { AppText, Card, Column, SectionLabel } from "../ui";
+
+const FITS_THE_HEADER = 20;
 
 export default function GigAboutCard({ gig }) {
   const { t } = useTranslation("gigs");
@@ -12,9 +15,9 @@ export default function GigAboutCard({ gig }) {
   ];
   return (
     <Card>
-      <AppText variant="strong" selectable>
-        {gig.title}
-      </AppText>
+      {gig.title.length > FITS_THE_HEADER || isTextLarge ? (
+        <AppText variant="strong">{gig.title}</AppText>
+      ) : null}
       {sections
         .filter(([, text]) => text)
         .map(([label, text]) => (

@@ -13,6 +13,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
 import { pathOfNeed } from "../../utils/pathOfNeed";
+import { shortName } from "../../utils/shortName";
 import { LinkRow, Tag } from "../ui";
 
 const LOOKS = {
@@ -51,11 +52,13 @@ export default function NeedRow({ need }) {
   return (
     <LinkRow
       testID="need"
-      lines={6}
+      lines={3}
       icon={icon}
       tone={tone}
       title={say("title")}
-      subtitle={[namesAct && need.stageName, say("about", "{{title}}")].filter(Boolean).join(" · ")}
+      subtitle={[namesAct && need.stageName && shortName(need.stageName), say("about", "{{title}}")]
+        .filter(Boolean)
+        .join(" · ")}
       right={
         countsDown ? (
           <Tag tone="waiting" label={format.timeLeft(need.dueAt)} />

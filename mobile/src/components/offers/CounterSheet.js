@@ -21,7 +21,10 @@ export default function CounterSheet({ offer, onClose }) {
   const difference = Number.isInteger(amount) ? amount - offer.amount : 0;
   const comparison = {
     label: t(difference < 0 ? "counter.below" : "counter.above"),
-    text: `${difference < 0 ? "−" : "+"} ${format.money(Math.abs(difference), currency)}`,
+    text:
+      difference === 0
+        ? "—"
+        : `${difference < 0 ? "−" : "+"} ${format.money(Math.abs(difference), currency)}`,
   };
 
   return (
@@ -47,7 +50,7 @@ export default function CounterSheet({ offer, onClose }) {
         <TakeHomeLines
           {...{ amount, currency, commissionPct }}
           actName={offer.talent.stageName}
-          lines={[difference !== 0 && comparison]}
+          lines={[comparison]}
         />
       </Form>
     </Sheet>

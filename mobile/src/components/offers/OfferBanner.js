@@ -8,8 +8,8 @@ import { isMyTurn, situationOf } from "../../utils/offerSituation";
 import { Banner } from "../ui";
 
 function lookOf(offer) {
-  if (isMyTurn(offer)) return { tone: "info", icon: Clock };
-  if (offer.turn) return { tone: "waiting", icon: Hourglass };
+  if (isMyTurn(offer)) return { tone: "waiting", icon: Clock };
+  if (offer.turn) return { tone: "over", icon: Hourglass };
   return offer.bookingId
     ? { tone: "done", icon: CircleCheck }
     : { tone: "over", icon: CircleSlash };

@@ -4,6 +4,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useUser } from "../../hooks/useUser";
 import { openScreen } from "../../lib/navigation";
 import { offerFacts } from "../../utils/offerSituation";
+import { shortName } from "../../utils/shortName";
 import { ListCard, StatusPill } from "../ui";
 import OfferTurnTags from "./OfferTurnTags";
 
@@ -11,7 +12,11 @@ export default function OfferCard({ offer }) {
   const format = useFormat();
   const { t } = useTranslation("offers");
   const { role } = useUser();
-  const names = { act: offer.talent.stageName, organizer: offer.organizer.name, city: offer.city };
+  const names = {
+    act: shortName(offer.talent.stageName),
+    organizer: offer.organizer.name,
+    city: offer.city,
+  };
   return (
     <ListCard
       testID="offer-card"

@@ -73,7 +73,7 @@ export default function OfferForm({ act, gigs, draft }) {
             {gigId ? null : <CurrencyField />}
           </Row>
           <WarningBanners warnings={warnings.amount} />
-          <ChargeLines fee={Number.isInteger(amount) ? amount : 0} currency={currency} />
+          {Number.isInteger(amount) ? <ChargeLines fee={amount} currency={currency} /> : null}
         </Card>
         <Card title={t("form.event")}>
           <TextField name="title" label={t("form.name")} placeholder={t("form.namePlaceholder")} />

@@ -15,7 +15,7 @@ export default function OfferTurnTags({ offer }) {
   const mine = isMyTurn(offer);
   return (
     <Row wrap gap={6}>
-      <Tag tone={mine ? "info" : "over"} label={t(mine ? "turn.yours" : `turn.${offer.turn}`)} />
+      <Tag tone={mine ? "waiting" : "over"} label={t(mine ? "turn.yours" : `turn.${offer.turn}`)} />
       <Tag tone={mine && endsToday(offer) ? "failed" : "over"} label={left} />
       {offer.counterAmount ? (
         <Tag label={t("tags.was", { amount: format.money(offer.amount, offer.currency) })} />

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { fonts, radii, space, tones } from "../../constants/tokens";
+import { isTextLarge } from "../../lib/largeText";
 import { textScale } from "../../lib/textScale";
 import AppText from "./AppText";
 import Card from "./Card";
@@ -25,7 +26,7 @@ export default function Banner({ tone = "info", icon: Icon, title, message, acti
             </AppText>
           ) : null}
         </Column>
-        {action ? <TextButton inline color={tone} {...action} /> : null}
+        {action ? <TextButton inline underlined={isTextLarge} color={tone} {...action} /> : null}
       </Row>
     </Card>
   );

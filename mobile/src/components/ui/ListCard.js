@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { space } from "../../constants/tokens";
+import { textScale } from "../../lib/textScale";
 import AppText from "./AppText";
 import Card from "./Card";
 import Facts from "./Facts";
@@ -48,7 +49,7 @@ export default function ListCard({
 const styles = StyleSheet.create({
   card: { padding: 0 },
   body: { padding: space.lg, gap: 10 },
-  facts: { flexGrow: 1, flexBasis: 140 },
+  facts: { flexGrow: 1, flexBasis: 140 * textScale },
   besideCorner: { paddingRight: 28 },
   corner: { position: "absolute", top: space.lg, right: space.xs },
   actions: { paddingHorizontal: space.lg, paddingBottom: space.lg, marginTop: -space.xs },
