@@ -4,7 +4,16 @@ const [SCAN, END, COMMENT] = [0xda, 0xd9, 0xfe];
 const PIXEL_SEGMENTS = new Set([BASELINE_FRAME, HUFFMAN_TABLES, QUANTIZATION, RESTARTS, SCAN]);
 
 // These say what colours the numbers stand for. The lengths leave no room for a preview picture.
-const COLOUR_SEGMENT = /^\xff(\xe0\0\x10JFIF\0|\xee\0\x0eAdobe|\xe2..ICC_PROFILE\0)/s;
+const COLOUR_SEGMENTS = new Map([
+  [0xe0, { name: "JFIF\0", length: 18 }],
+  [0xe2, { name: "ICC_PROFILE\0" }],
+  [0xee, { name: "Adobe", length: 16 }],
+]);
+
+function describesColours(segment) {
+  const { name, length = segment.length } = COLOUR_SEGMENTS.get(segment[1]) ?? {};
+  return name && segment.length === length && segment.toString("latin1", 4, 16).startsWith(name);
+}
 
 const isRestart = (marker) => marker >= 0xd0 && marker <= 0xd7;
 const isMetadata = (marker) => marker === COMMENT || (marker >= 0xe0 && marker <= 0xef);
@@ -29,8 +38,7 @@ export function withoutMetadata(jpeg) {
     if (jpeg[position] !== 0xff || position + 4 > jpeg.length) return;
     marker = jpeg[position + 1];
     const segment = jpeg.subarray(position, position + 2 + jpeg.readUInt16BE(position + 2));
-    if (PIXEL_SEGMENTS.has(marker) || COLOUR_SEGMENT.test(segment.toString("latin1", 0, 16)))
-      kept.push(segment);
+    if (PIXEL_SEGMENTS.has(marker) || describesColours(segment)) kept.push(segment);
     else if (!isMetadata(marker)) return;
     position += segment.length;
   }
