@@ -19,6 +19,13 @@ import {
 
 const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 
+async function turnToMonthOf(page, booking) {
+  await expect(button(page, "Next month")).toBeVisible();
+  const thisMonth = await page.evaluate(() => new Date().getMonth());
+  const monthsAhead = (new Date(booking.firstDay).getUTCMonth() - thisMonth + 12) % 12;
+  for (let turn = 0; turn < monthsAhead; turn += 1) await tap(page, "Next month");
+}
+
 test("acceptance check 9: 20% of a 100000-cent booking pays 20000 and leaves 80000", async ({
   market,
   openAs,
@@ -166,10 +173,7 @@ test("the calendar marks a clash, and its feed lasts until it is revoked", async
   await market.bid(other, await market.postGig(organizer, { title: "Harvest Dance" }));
 
   const page = await openAs(agent, "/calendar");
-  await expect(button(page, "Next month")).toBeVisible();
-  const thisMonth = await page.evaluate(() => new Date().getMonth());
-  const monthsAhead = (new Date(booking.firstDay).getUTCMonth() - thisMonth + 12) % 12;
-  for (let turn = 0; turn < monthsAhead; turn += 1) await tap(page, "Next month");
+  await turnToMonthOf(page, booking);
   await expect(button(page, /1 confirmed, 2 pending, Clash$/)).toBeVisible();
   await expectAccessible(page);
   await tap(page, "Agenda", "radio");
@@ -187,6 +191,21 @@ test("the calendar marks a clash, and its feed lasts until it is revoked", async
   await confirmWith(page, "Revoke link");
   await expect(button(page, "Create a private link")).toBeVisible();
   expect((await fetch(address)).status).toBe(404);
+});
+
+test("on a short screen, choosing a day brings its first entry into sight", async ({
+  market,
+  openAs,
+}) => {
+  const agent = await market.representative();
+  const act = await market.managedAct(agent);
+  const booking = await market.book({ organizer: await market.organizer(), act });
+
+  const page = await openAs(agent, "/calendar", { viewport: { width: 360, height: 640 } });
+  await turnToMonthOf(page, booking);
+  await tap(page, /1 confirmed$/);
+  await expect(shown(page, "calendar-entry")).toBeInViewport({ ratio: 0.25 });
+  await expect(button(page, "Next month")).toBeInViewport({ ratio: 1 });
 });
 
 test("a dead invitation leads to entering another code", async ({ market, openAs }) => {
