@@ -10,18 +10,27 @@ import { talents } from "../talent/tables.js";
 
 export const AUDIENCE_LAYOUT = sql`"organizerId" uuid, "talentId" uuid, "userId" uuid`;
 
-/** The users behind each row of `audience`, once each, for the FROM clause after it. */
-export const MEMBERS = sql`lateral (
-  select distinct on (${users.id}) ${users.id}, ${users.role}, ${users.language}, ${users.mutedGroups}, named.act_id
-  from (values
-    (audience."organizerId", null::uuid),
-    (audience."userId", null),
-    ((select ${talents.ownerUserId} from ${talents} where ${talents.id} = audience."talentId"), audience."talentId"),
-    ((select ${rosterLinks.repUserId} from ${rosterLinks} where ${rosterLinks.talentId} = audience."talentId" and ${linkIsActive}), audience."talentId")
-  ) as named(user_id, act_id),
-  lateral (select * from ${users} where ${users.id} = named.user_id offset 0) as ${users}
-  where ${users.deletionRequestedAt} is null
-) as member`;
+const NAMED_IDS = sql`array_remove(array[
+  audience."organizerId",
+  audience."userId",
+  (select ${talents.ownerUserId} from ${talents} where ${talents.id} = audience."talentId"),
+  (select ${rosterLinks.repUserId} from ${rosterLinks} where ${rosterLinks.talentId} = audience."talentId" and ${linkIsActive})
+], null)`;
+
+/**
+ * The users behind each row of `audience`, for the FROM clause after it. Each is kept at its first
+ * mention, which costs less than the sort behind DISTINCT.
+ */
+export const MEMBERS = sql`lateral (select ${NAMED_IDS} as ids offset 0) as named,
+  unnest(named.ids) with ordinality as mention(id, place),
+  lateral (
+    select ${users.id}, ${users.role}, ${users.language}, ${users.mutedGroups},
+      case when ${users.id} in (audience."organizerId", audience."userId") then null else audience."talentId" end as act_id
+    from ${users}
+    where ${users.id} = mention.id and ${users.deletionRequestedAt} is null
+      and mention.place = array_position(named.ids, ${users.id})
+    offset 0
+  ) as member`;
 
 const membersOf = statement(({ db }, { json }) =>
   db

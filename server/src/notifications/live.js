@@ -6,6 +6,16 @@ import { presentNotification } from "./wording.js";
 
 const BETWEEN_PROCESSES = "notifications";
 
+// About this many fit in one NOTIFY. A larger event goes through a table, which every process then reads.
+const DELIVERIES_IN_AN_EVENT = 12;
+
+function emitElsewhere({ sockets }, deliveries) {
+  for (let start = 0; start < deliveries.length; start += DELIVERIES_IN_AN_EVENT) {
+    const some = deliveries.slice(start, start + DELIVERIES_IN_AN_EVENT);
+    sockets.serverSideEmit(BETWEEN_PROCESSES, some);
+  }
+}
+
 function emitHere({ sockets, log }, deliveries) {
   for (const { notification, reader } of deliveries) {
     const room = roomOf(reader.userId);
@@ -20,8 +30,7 @@ function emitHere({ sockets, log }, deliveries) {
 
 /** Shows `{ notification, reader }` pairs on their readers' open devices. */
 export const emitNotifications = gathered((ctx, deliveries) => {
-  if (deliveries.length === 0) return;
-  if (ctx.database.engine === "postgres") ctx.sockets.serverSideEmit(BETWEEN_PROCESSES, deliveries);
+  if (ctx.database.engine === "postgres") emitElsewhere(ctx, deliveries);
   emitHere(ctx, deliveries);
 });
 

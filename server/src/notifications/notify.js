@@ -35,7 +35,7 @@ export function changeAndNotify(buildChange) {
 
   async function send(ctx, values, notices) {
     const rows = new Map(notices.map((notice) => asRow(ctx, notice)).map((row) => [row.id, row]));
-    const { readers } = await deliver(ctx, {
+    const { readers, storedKeys } = await deliver(ctx, {
       notices: JSON.stringify([...rows.values()]),
       ...values,
     });
@@ -50,7 +50,9 @@ export function changeAndNotify(buildChange) {
         reader: { userId, role, language },
       };
     };
-    emitNotifications(ctx, readers.filter(({ isStored }) => isStored).map(deliveryTo));
+    const stored = new Set(storedKeys);
+    const isStored = ({ noticeId, userId }) => stored.has(`${noticeId} ${userId}`);
+    emitNotifications(ctx, readers.filter(isStored).map(deliveryTo));
     refreshScreens(
       ctx,
       readers.map(({ userId }) => userId),

@@ -44,17 +44,21 @@ test("two servers on one PostgreSQL act as one", { skip: !postgresUrl }, async (
     "each server's sockets hear a notification once, however many go together",
     async () => {
       const readers = await Promise.all(Array.from({ length: 30 }, () => market.talent()));
-      const heard = [[], []];
-      for (const [position, { url }] of servers.entries()) {
-        const socket = await market.connect(readers[0], url);
-        socket.on("notification", (notification) => heard[position].push(notification));
+      const devices = readers.flatMap((reader) =>
+        servers.map(({ url }) => ({ reader, url, heard: [] })),
+      );
+      for (const { reader, url, heard } of devices) {
+        const socket = await market.connect(reader, url);
+        socket.on("notification", (notification) => heard.push(notification));
       }
       await market.postGig(organizer, { title: "Crowded Fair" });
-      await eventually(() => assert.ok(heard.every(({ length }) => length > 0)));
-      const { items } = await readers[0].get("/notifications");
-      assert.match(items[0].title, /Crowded Fair/);
+      await eventually(() => assert.ok(devices.every(({ heard }) => heard.length > 0)));
       const wording = ({ id, title, body }) => ({ id, title, body });
-      for (const events of heard) assert.deepEqual(events.map(wording), items.map(wording));
+      for (const { reader, heard } of devices) {
+        const { items } = await reader.get("/notifications");
+        assert.match(items[0].title, /Crowded Fair/);
+        assert.deepEqual(heard.map(wording), items.map(wording));
+      }
     },
   );
 
