@@ -8,7 +8,15 @@ import { talents } from "../talent/tables.js";
 // An audience is `{ organizerId, talentId, userId }`, any of which may be absent.
 // An act stands for its owner and its active representative.
 
-export const AUDIENCE_LAYOUT = sql`"organizerId" uuid, "talentId" uuid, "userId" uuid`;
+/**
+ * A JSON list as the rows of `audience`. The test is always true, but makes the planner expect one
+ * row and not a hundred. Otherwise it plans thousands of calls afresh each time the tables grow.
+ */
+export const audiencesIn = (json, moreColumns) => sql`(
+  select * from json_to_recordset(${json}::text::json)
+    as given(${moreColumns && sql`${moreColumns}, `}"organizerId" uuid, "talentId" uuid, "userId" uuid)
+  where nullif("userId", "userId") is null
+) as audience`;
 
 const NAMED_IDS = sql`array_remove(array[
   audience."organizerId",
@@ -22,20 +30,20 @@ const NAMED_IDS = sql`array_remove(array[
  * mention, which costs less than the sort behind DISTINCT.
  */
 export const MEMBERS = sql`lateral (select ${NAMED_IDS} as ids offset 0) as named,
-  unnest(named.ids) with ordinality as mention(id, place),
+  lateral (
+    select id from unnest(named.ids) with ordinality as listed(id, place)
+    where place = array_position(named.ids, id) offset 0
+  ) as mention,
   lateral (
     select ${users.id}, ${users.role}, ${users.language}, ${users.mutedGroups},
       case when ${users.id} in (audience."organizerId", audience."userId") then null else audience."talentId" end as act_id
     from ${users}
     where ${users.id} = mention.id and ${users.deletionRequestedAt} is null
-      and mention.place = array_position(named.ids, ${users.id})
     offset 0
   ) as member`;
 
 const membersOf = statement(({ db }, { json }) =>
-  db
-    .selectDistinct({ id: sql`member.id` })
-    .from(sql`json_to_recordset(${json}::text::json) as audience(${AUDIENCE_LAYOUT}), ${MEMBERS}`),
+  db.selectDistinct({ id: sql`member.id` }).from(sql`${audiencesIn(json)}, ${MEMBERS}`),
 );
 
 /** The ids of everyone in these audiences. */

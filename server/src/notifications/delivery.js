@@ -1,7 +1,9 @@
 import { sql } from "drizzle-orm";
 import { firstRow } from "../platform/statements.js";
-import { AUDIENCE_LAYOUT, MEMBERS } from "./audience.js";
+import { audiencesIn, MEMBERS } from "./audience.js";
 import { notifications } from "./tables.js";
+
+const NOTICE_COLUMNS = sql`id uuid, kind text, subject jsonb, "values" jsonb, "onceKey" text`;
 
 /**
  * A statement that stores each of `notices` for everyone in its audience but the actor and those who
@@ -17,8 +19,7 @@ export const deliveryStatement = (buildChange) =>
     const readers = db.$with("readers").as(sql`
       select audience.id, kind, subject, "values", "onceKey",
         member.id as user_id, member.role, member.language, member.muted_groups, member.act_id
-      from json_to_recordset(${notices}::text::json)
-        as audience(${AUDIENCE_LAYOUT}, id uuid, kind text, subject jsonb, "values" jsonb, "onceKey" text), ${MEMBERS}
+      from ${audiencesIn(notices, NOTICE_COLUMNS)}, ${MEMBERS}
       where exists (select from change)`);
     const stored = db.$with("stored").as(sql`
       insert into ${notifications} (id, user_id, kind, subject, "values", talent_id, actor_user_id, once_key, created_at)
