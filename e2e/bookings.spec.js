@@ -10,6 +10,7 @@ import {
   test,
   text,
 } from "./support/index.js";
+import { regainNetwork } from "./support/traffic.js";
 
 const timeline = (page) => page.getByRole("list", { name: "Timeline" });
 
@@ -48,6 +49,7 @@ test("a quote that changed while it was on screen must be confirmed again", asyn
   await expect(sheet(page)).toContainText("Your refund$1,050");
 
   await market.goTo(booking.freeCancellationUntil, MINUTE);
+  await regainNetwork(page);
   await tap(sheet(page), "Cancel booking");
   await expect(sheet(page)).toContainText(/The amounts have changed.*Your refund\$550/);
   expect((await organizer.get(`/bookings/${booking.id}`)).status).toBe("confirmed");

@@ -164,8 +164,28 @@ test("an owner approves the payout account that their representative proposed", 
   const page = await openAs(owner);
   await tap(page, /Approve payout account/);
   await tap(page, "Approve");
+  await confirmWith(page, "Approve");
   await expect(text(page, /^Account ending in 6789/)).toBeVisible();
   await expect(text(agentPage, "Proposed")).toBeHidden();
+});
+
+test("an account that is swapped while its owner decides is not approved", async ({
+  market,
+  openAs,
+}) => {
+  const [owner, agency] = [await market.talent({ account: null }), await market.representative()];
+  await represent(agency, owner, 10);
+  const account = `/talent/${owner.talentId}/payout-account`;
+  await agency.put(account, { accountNumber: TEST_NUMBERS.account });
+  const page = await openAs(owner, "/payments?tab=accounts");
+  await tap(page, "Approve");
+
+  await agency.put(account, { accountNumber: TEST_NUMBERS.failingAccount });
+  await expect(text(page, "Proposed: account ending in 1116")).toBeVisible();
+  await expect(page.getByRole("alertdialog")).toContainText("ending in 6789");
+  await confirmWith(page, "Approve");
+  await expect(text(page, "That is no longer the account waiting for your answer.")).toBeVisible();
+  expect((await owner.get(account)).proposed.last4).toBe("1116");
 });
 
 test("an organizer finds their invoices, and adds and removes cards", async ({

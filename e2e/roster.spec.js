@@ -16,6 +16,7 @@ import {
   test,
   text,
 } from "./support/index.js";
+import { regainNetwork } from "./support/traffic.js";
 
 const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 
@@ -112,8 +113,47 @@ test("an act joins by invitation, and approves a higher rate", async ({ market, 
   await tap(agents, "Ask for approval");
   await expect(text(agents, "15% is waiting for the performer's approval")).toBeVisible();
   await tap(owners, "Approve 15%");
+  await confirmWith(owners, "Approve 15%");
   await expect(text(agents, "Commission, 15%")).toBeVisible();
   await expectAccessible(agents);
+});
+
+test("a rate that rises while its owner decides is not approved", async ({ market, openAs }) => {
+  const [owner, agency] = [await market.talent(), await market.representative()];
+  await represent(agency, owner, 10);
+  const link = `/roster/${owner.talentId}`;
+  await agency.patch(link, { commissionPct: 12 });
+  const page = await openAs(owner, "/representation");
+  await tap(page, "Approve 12%");
+
+  await agency.patch(link, { commissionPct: 50 });
+  await expect(text(page, "Approve 50%")).toBeVisible();
+  await confirmWith(page, "Approve 12%");
+  await expect(text(page, "The commission has changed.")).toBeVisible();
+  expect(await agency.get(link)).toMatchObject({ commissionPct: 10, proposedCommissionPct: 50 });
+});
+
+test("an act is not taken over at a rate that rose while its terms were on screen", async ({
+  market,
+  openAs,
+}) => {
+  const [agency, performer] = [await market.representative(), await market.newcomer()];
+  const link = `/roster/${(await market.managedAct(agency, { commissionPct: 10 })).talentId}`;
+  const { claimCode } = await agency.post(`${link}/claim-code`);
+  const page = await openAs(performer, `/invite/${claimCode}`);
+  await tap(page, /^Talent/, "radio");
+  await tap(page, "Continue");
+  await tap(page, /Take over Velvet Hour/);
+  await expect(sheet(page)).toContainText("Commission, 10%");
+
+  await agency.patch(link, { commissionPct: 50 });
+  await regainNetwork(page);
+  await tap(page, "Agree and take over");
+  await expect(text(page, "The commission has changed.")).toBeVisible();
+  await expect(sheet(page)).toContainText("Commission, 50%");
+  await tap(page, "Agree and take over");
+  await expect(sheet(page)).toBeHidden();
+  expect((await performer.get("/me/representation")).link.commissionPct).toBe(50);
 });
 
 test("a performer takes over a managed act from its link, and is then removed", async ({

@@ -4,7 +4,7 @@ import { expect, findViolations, test as base } from "./support/index.js";
 import { CONDITIONS } from "./walk/conditions.js";
 import { doubleText, findFlaws, scrollOn, startAfresh } from "./walk/inspection.js";
 import { STOPS } from "./walk/stops.js";
-import { watchTraffic } from "./walk/traffic.js";
+import { watchTraffic } from "./support/traffic.js";
 import { tapTranslated } from "./walk/wording.js";
 import { emptyWorld, fullWorld } from "./walk/world.js";
 

@@ -1,7 +1,7 @@
 import { cancellationSchema } from "@talent-booking/domain/schemas/bookings";
 import { useTranslation } from "react-i18next";
-import { useRecord } from "../../hooks/useRecord";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useShownTerms } from "../../hooks/useShownTerms";
 import { useUser } from "../../hooks/useUser";
 import { bookingApi } from "../../services/bookingApi";
 import { otherPartyOf } from "../../utils/bookingSituation";
@@ -10,11 +10,9 @@ import CancellationQuote from "./CancellationQuote";
 
 export default function CancelSheet({ booking, onClose }) {
   const { t } = useTranslation("bookings");
-  // A quote holds only for the moment, so none is kept.
-  const quote = useRecord(["quote", booking.id], () => bookingApi.cancellationQuote(booking.id), {
-    gcTime: 0,
-    meta: { saved: false },
-  });
+  const { query: quote, onRefusal } = useShownTerms(["quote", booking.id], () =>
+    bookingApi.cancellationQuote(booking.id),
+  );
   const form = useSchemaForm({
     schema: cancellationSchema,
     defaultValues: { reason: "" },
@@ -22,6 +20,7 @@ export default function CancelSheet({ booking, onClose }) {
     send: (cancellation) => bookingApi.cancel(booking.id, cancellation),
     successMessage: t("cancel.done"),
     onSuccess: onClose,
+    onError: onRefusal,
   });
   return (
     <Sheet

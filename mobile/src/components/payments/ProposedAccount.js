@@ -2,7 +2,7 @@ import ShieldQuestionMark from "lucide-react-native/icons/shield-question-mark";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "../../hooks/useCommand";
 import { useUser } from "../../hooks/useUser";
-import { showToast } from "../../lib/overlays";
+import { askToConfirm, showToast } from "../../lib/overlays";
 import { paymentApi } from "../../services/paymentApi";
 import { Banner, Button, Row } from "../ui";
 
@@ -10,17 +10,25 @@ import { Banner, Button, Row } from "../ui";
 export default function ProposedAccount({ talentId, account }) {
   const { t } = useTranslation("payments");
   const isOwner = useUser().talentId === talentId;
-  const answer = useCommand(
-    (approve) => paymentApi.answerProposedAccount(talentId, { accountId: account.id, approve }),
-    {
-      onSuccess: (_, approve) => showToast(t(approve ? "proposed.approved" : "proposed.rejected")),
-    },
-  );
+  const answer = useCommand((reply) => paymentApi.answerProposedAccount(talentId, reply), {
+    onSuccess: (_, { approve }) =>
+      showToast(t(approve ? "proposed.approved" : "proposed.rejected")),
+  });
+  // This banner follows the server, but the question keeps the account that it opened with.
+  const confirm = () =>
+    askToConfirm({
+      title: t("proposed.confirm", { last4: account.last4 }),
+      message: t("proposed.effect"),
+      confirmLabel: t("proposed.approve"),
+    });
   const answerWith = (approve) => ({
     grow: true,
     compact: true,
     busy: answer.busy && answer.input === approve,
-    onPress: () => answer.run(approve),
+    async onPress() {
+      if (approve && !(await confirm())) return;
+      answer.run({ accountId: account.id, approve });
+    },
   });
   return (
     <>

@@ -2,7 +2,7 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
-import { useRecord } from "../../hooks/useRecord";
+import { useShownTerms } from "../../hooks/useShownTerms";
 import { rosterApi } from "../../services/rosterApi";
 import { resumePathChanged } from "../../store/session";
 import { Banner, Card, LinkRow } from "../ui";
@@ -17,10 +17,14 @@ export default function ClaimActEntry({ onClaimed }) {
   const dispatch = useDispatch();
   const [isOpen, setOpen] = useState(false);
   const code = useSelector(({ session }) => session.resumePath?.match(/^\/invite\/(.+)/)?.[1]);
-  const { data: offer } = useRecord(["roster", "code", code], () => rosterApi.previewCode(code), {
-    enabled: Boolean(code),
-    meta: { saved: false },
-  });
+  const { query, onRefusal } = useShownTerms(
+    ["roster", "code", code],
+    () => rosterApi.previewCode(code),
+    {
+      enabled: Boolean(code),
+    },
+  );
+  const offer = query.data;
   const claim = offer?.kind === "claim" ? offer : null;
 
   function keepCode(found) {
@@ -55,6 +59,7 @@ export default function ClaimActEntry({ onClaimed }) {
           claim={claim}
           onFound={keepCode}
           onClaimed={finish}
+          onRefusal={onRefusal}
           onClose={() => setOpen(false)}
         />
       ) : null}

@@ -7,9 +7,9 @@ import CodeForm from "./CodeForm";
 import PowersCard from "./PowersCard";
 
 /** Asks for a code until there is a `claim` to agree to. One sheet, since iOS cannot swap modals at once. */
-export default function ClaimSheet({ claim, onFound, onClaimed, onClose }) {
+export default function ClaimSheet({ claim, onFound, onClaimed, onRefusal, onClose }) {
   const { t } = useTranslation("roster");
-  const accept = useCommand(rosterApi.acceptCode, { onSuccess: onClaimed });
+  const accept = useCommand(rosterApi.acceptCode, { onSuccess: onClaimed, onError: onRefusal });
   if (!claim) {
     return (
       <Sheet title={t("claim.haveCode")} onClose={onClose}>

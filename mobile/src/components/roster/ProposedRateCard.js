@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useCommand } from "../../hooks/useCommand";
 import { useFormat } from "../../hooks/useFormat";
-import { showToast } from "../../lib/overlays";
+import { askToConfirm, showToast } from "../../lib/overlays";
 import { rosterApi } from "../../services/rosterApi";
 import { AppText, Button, Card, Row } from "../ui";
 
@@ -17,10 +17,20 @@ export default function ProposedRateCard({ link }) {
     onSuccess: (_answer, { approve }) =>
       showToast(t(approve ? "proposal.approved" : "proposal.declined", rates)),
   });
+  // This card follows the server, but the question keeps the rate that it opened with.
+  const confirm = () =>
+    askToConfirm({
+      title: t("proposal.confirm", rates),
+      message: t("proposal.message", rates),
+      confirmLabel: t("proposal.approve", rates),
+    });
   const answering = (approve) => ({
     busy: answer.busy && answer.input.approve === approve,
     disabled: answer.busy,
-    onPress: () => answer.run({ commissionPct: link.proposedCommissionPct, approve }),
+    async onPress() {
+      if (approve && !(await confirm())) return;
+      answer.run({ commissionPct: link.proposedCommissionPct, approve });
+    },
   });
 
   return (

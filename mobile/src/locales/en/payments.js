@@ -57,6 +57,8 @@ export default {
     title: "Proposed: account ending in {{last4}}",
     askOwner: "Your representative chose it. Approve it only if the account is yours.",
     approve: "Approve",
+    confirm: "Use the account ending in {{last4}}?",
+    effect: "Your payouts will go there, including any that are waiting.",
     reject: "Reject",
     approved: "Payout account approved",
     rejected: "Payout account rejected",

@@ -149,6 +149,7 @@ export default {
     message:
       "You pay {{current}} now. The new rate would apply only to deals made after you approve.",
     approve: "Approve {{rate}}",
+    confirm: "Raise the commission to {{rate}}?",
     decline: "Decline",
     approved: "The commission is now {{rate}}",
     declined: "The commission stays at {{current}}",

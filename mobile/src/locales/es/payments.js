@@ -57,6 +57,8 @@ export default {
     title: "Propuesta: cuenta terminada en {{last4}}",
     askOwner: "La eligió tu representante. Apruébala solo si la cuenta es tuya.",
     approve: "Aprobar",
+    confirm: "¿Usar la cuenta terminada en {{last4}}?",
+    effect: "Tus cobros irán a esa cuenta, también los que estén pendientes.",
     reject: "Rechazar",
     approved: "Cuenta de cobro aprobada",
     rejected: "Cuenta de cobro rechazada",

@@ -152,6 +152,7 @@ export default {
     message:
       "Ahora pagas el {{current}}. La nueva comisión solo se aplicaría a los acuerdos posteriores a tu aprobación.",
     approve: "Aprobar {{rate}}",
+    confirm: "¿Subir la comisión al {{rate}}?",
     decline: "Rechazar",
     approved: "La comisión es ahora del {{rate}}",
     declined: "La comisión sigue en el {{current}}",

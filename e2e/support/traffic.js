@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { text } from "./controls.js";
 
 const QUIET_MS = 250;
 const FAULT = { status: 503, json: {} };
@@ -53,4 +54,14 @@ export async function watchTraffic(page, server) {
       return [...new Set(asked)].filter((address) => !firstWave.has(address));
     },
   };
+}
+
+/** Drops the network for a moment, after which the app reads again whatever it keeps up to date. */
+export async function regainNetwork(page) {
+  const traffic = await watchTraffic(page);
+  for (const offline of [true, false]) {
+    await page.context().setOffline(offline);
+    await expect(text(page, "No connection")).toBeVisible({ visible: offline });
+  }
+  await traffic.settle();
 }
