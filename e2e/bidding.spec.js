@@ -10,6 +10,7 @@ import {
   text,
   toast,
 } from "./support/index.js";
+import { regainNetwork } from "./support/traffic.js";
 
 const ownBid = (page, words) =>
   page.getByTestId("own-bid").filter({ hasText: words, visible: true });
@@ -44,6 +45,35 @@ test("acceptance check 4: bidding closes at the deadline, on an open screen too"
   await expect(button(page, "Place bid")).toBeDisabled();
   await expect(text(page, "Bidding closed")).toBeVisible();
   await expect(field(page, "Amount")).toHaveCount(0);
+});
+
+test("a gig that changes while a bid is typed must be looked at again", async ({
+  market,
+  openAs,
+}) => {
+  const [organizer, act] = [await market.organizer(), await market.talent()];
+  const gig = await market.postGig(organizer);
+  const page = await openAs(act, `/gig/${gig.id}`);
+  async function placeBid() {
+    const answer = page.waitForResponse(`**/gigs/${gig.id}/bids`);
+    await tap(page, "Place bid");
+    return (await answer).status();
+  }
+  await fill(page, { Amount: "900" });
+
+  await organizer.patch(`/gigs/${gig.id}`, { currency: "JPY" });
+  await regainNetwork(page);
+  await expect(text(page, "¥").first()).toBeVisible();
+  expect(await placeBid()).toBe(409);
+  await expect(text(page, "time, place or currency has changed")).toBeVisible();
+
+  await expect(button(page, "Place bid")).toBeEnabled();
+  await organizer.patch(`/gigs/${gig.id}`, { venueName: "The Old Mill" });
+  expect(await placeBid()).toBe(409);
+  await expect(text(page, "The Old Mill")).toBeVisible();
+
+  expect(await placeBid()).toBe(200);
+  expect((await act.get("/bids")).items).toMatchObject([{ amount: 900, currency: "JPY" }]);
 });
 
 test("a bid keeps to its limits, and is revised, withdrawn and placed again", async ({

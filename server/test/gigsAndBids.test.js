@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import { setTimeout } from "node:timers/promises";
+import { premisesOf } from "@talent-booking/domain/bidPremises";
 import { DAY, HOUR } from "@talent-booking/domain/time";
 import { represent } from "../src/demo/representation.js";
 import { assertHas, assertRefused, statusesOf } from "./support/assertions.js";
@@ -246,6 +247,27 @@ describe("a lineup", () => {
       assertHas(await act.get(`/bids/${bid.id}`), { status, currency: "USD" });
     }
     assert.equal((await latestNotice(act)).kind, "bids.gig_changed");
+  });
+
+  test("a bid that was made for another time, place or currency is refused", async () => {
+    const bidFor = (gig) =>
+      act.attempt.post(`/gigs/${gig.id}/bids`, { amount: 90_000, madeFor: premisesOf(gig) });
+    for (const changes of [
+      { endAt: new Date(+market.gigFields().endAt + HOUR) },
+      { venueName: "Elsewhere" },
+      { cityId: cityNamed("Dallas").id },
+      { lat: 30 + 1 / 3, lng: -97 - 6 / 7 },
+      { currency: "MXN" },
+    ]) {
+      const gig = await market.postGig(organizer);
+      await organizer.patch(`/gigs/${gig.id}`, changes);
+      await assertRefused(bidFor(gig), 409, "gig_changed");
+
+      const fresh = await act.get(`/gigs/${gig.id}`);
+      await organizer.patch(`/gigs/${gig.id}`, { title: "Renamed" });
+      const startAt = fresh.startAt.replace("Z", "+00:00");
+      assert.equal((await bidFor({ ...fresh, startAt })).status, 200);
+    }
   });
 
   test("a gig with a live booking cannot be moved, cancelled or given too few slots", async () => {

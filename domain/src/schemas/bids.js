@@ -2,6 +2,7 @@ import * as z from "zod";
 import { formatMoney } from "../money.js";
 import { withProblem } from "../problems.js";
 import { amount, id, optionalText } from "./fields.js";
+import { gigPremisesSchema } from "./gigs.js";
 
 const BUDGET_MULTIPLE = 3;
 
@@ -11,6 +12,9 @@ export const bidSchema = z.object({
   talentId: id.optional(),
   amount,
   message: bidMessage.default(""),
+  madeFor: gigPremisesSchema
+    .optional()
+    .describe("The gig as it was read. If it differs now, the bid is refused with `gig_changed`."),
 });
 
 export const bidChangesSchema = z.object({ amount, message: bidMessage }).partial();

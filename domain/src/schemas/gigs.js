@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { premisesOf } from "../bidPremises.js";
 import { withProblem } from "../problems.js";
 import {
   amount,
@@ -47,6 +48,8 @@ export const gigSchema = withEventSpan(gigFields, "startAt")
 
 /** The server checks the gig as a whole, with these changes applied, against `gigSchema`. */
 export const gigChangesSchema = gigFields.partial();
+
+export const gigPremisesSchema = z.object(premisesOf(gigFields.shape)).required();
 
 export const reopenGigSchema = z.object({
   bidDeadline: instant.optional(),

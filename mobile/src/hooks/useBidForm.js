@@ -1,3 +1,4 @@
+import { premisesOf, voidsBids } from "@talent-booking/domain/bidPremises";
 import { bidAmountFor, bidMessage } from "@talent-booking/domain/schemas/bids";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -36,6 +37,7 @@ export function useBidForm(gig, preferredIds) {
   const { locale } = useFormat();
   const [chosenIds, setChosenIds] = useState(() => firstChoice(gig, preferredIds));
   const [results, setResults] = useState(null);
+  const [read, setRead] = useState({ gig, wasRefused: false });
   const chosen = gig.acts.filter(({ id }) => chosenIds.includes(id));
   const bidders = chosen.filter((act) => !obstacleOf(act));
 
@@ -44,11 +46,13 @@ export function useBidForm(gig, preferredIds) {
       talentId: act.id,
       amount: values[amountName(act)],
       message: values[messageName(act)],
+      madeFor: premisesOf(read.gig),
     };
     const error = await bidApi.place(gig.id, bid).then(
       () => null,
       (refusal) => refusal,
     );
+    if (error?.code === "gig_changed") setRead({ ...read, wasRefused: true });
     return { act, amount: bid.amount, reason: error && (error.fields?.amount ?? error.message) };
   }
 
@@ -66,6 +70,10 @@ export function useBidForm(gig, preferredIds) {
     onSuccess: report,
     asksBeforeLeaving: gig.status === "open" && bidders.length > 0,
   });
+
+  // Once typing starts, the bid is for the gig as it was read, until a refusal points out a change.
+  if ((read.wasRefused || !form.formState.isDirty) && voidsBids(read.gig, gig))
+    setRead({ gig, wasRefused: false });
 
   function clear(act) {
     form.resetField(amountName(act));

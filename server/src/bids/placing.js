@@ -1,3 +1,4 @@
+import { voidsBids } from "@talent-booking/domain/bidPremises";
 import { gigStatusAt } from "@talent-booking/domain/states/gig";
 import { and, eq, sql } from "drizzle-orm";
 import { publicName } from "../accounts/users.js";
@@ -43,7 +44,7 @@ const readFacts = firstRow((ctx, { gigId, talentId }) =>
       }),
       gig: packed({
         ...gigOfBid,
-        ...pickColumns(gigs, "organizerId", "category", "lat", "lng"),
+        ...pickColumns(gigs, "organizerId", "category", "cityId", "lat", "lng"),
         ...pickColumns(gigs, "budgetMin", "budgetMax", "currency"),
         version: versionOf(gigs),
       }),
@@ -90,6 +91,7 @@ export async function placeBid(ctx, gigId, input) {
   const { stageName, linkVersion, overlaps } = requireAuthority(act);
   if (gigStatusAt(gig, ctx.clock.now()) !== "open") throw conflict("bidding_closed");
   if (act.holdsSlot) throw conflict("already_booked");
+  if (input.madeFor && voidsBids(input.madeFor, gig)) throw conflict("gig_changed");
   const terms = commitment(ctx, act, gig, input.amount);
 
   const bid = withDefaults(bids, {

@@ -4,6 +4,7 @@ export default {
     bidding_closed: "Bidding closed",
     already_booked: "This act already has a slot in this gig.",
     amount_changed: "The amount is now {{amount, money}}. Look again before accepting.",
+    gig_changed: "The gig's time, place or currency has changed. Look again before bidding.",
     gig_filled: "Every slot of this gig is taken.",
     gig_cancelled: "This gig was cancelled.",
     gig_has_bookings:

@@ -4,6 +4,8 @@ export default {
     bidding_closed: "Plazo cerrado",
     already_booked: "Este artista ya tiene una plaza en este evento.",
     amount_changed: "El importe es ahora {{amount, money}}. Revísalo antes de aceptar.",
+    gig_changed:
+      "Cambió la hora, el lugar o la moneda del evento. Revísalo antes de enviar tu propuesta.",
     gig_filled: "Todas las plazas de este evento están ocupadas.",
     gig_cancelled: "Este evento se canceló.",
     gig_has_bookings:
