@@ -8,6 +8,7 @@ import { gigs } from "../gigs/tables.js";
 import { changeAndNotify } from "../notifications/notify.js";
 import { packed, pickColumns } from "../platform/columns.js";
 import { conflict, found } from "../platform/errors.js";
+import { sharedRead } from "../platform/sharedReads.js";
 import { firstRow, rowsFromJson, withDefaults } from "../platform/statements.js";
 import { rosterLinks } from "../roster/tables.js";
 import {
@@ -30,7 +31,7 @@ import { bids } from "./tables.js";
 
 const versionOf = (table) => sql`${table}.xmin::text`;
 
-const readFacts = firstRow((ctx, { gigId, talentId }) =>
+const readFacts = sharedRead({ gigId: "uuid", talentId: "uuid" }, (ctx, { gigId, talentId }) =>
   ctx.db
     .select({
       act: packed({
@@ -41,13 +42,13 @@ const readFacts = firstRow((ctx, { gigId, talentId }) =>
         mayAct: mayActFor(ctx.user, talents.id),
         holdsSlot: sql`exists ${slotHeldBy(ctx, gigs.id, talents.id)}`,
         overlaps: overlapsBooking(talents.id, gigs.startAt, gigs.endAt),
-      }),
+      }).as("act"),
       gig: packed({
         ...gigOfBid,
         ...pickColumns(gigs, "organizerId", "category", "cityId", "lat", "lng"),
         ...pickColumns(gigs, "budgetMin", "budgetMax", "currency"),
         version: versionOf(gigs),
-      }),
+      }).as("gig"),
     })
     .from(talents)
     .leftJoin(rosterLinks, activeLink)
