@@ -2,6 +2,7 @@ import {
   button,
   confirmWith,
   expect,
+  expectAccessible,
   fill,
   field,
   fromDrawer,
@@ -137,4 +138,16 @@ test("signing out leaves nothing of the user on the device", async ({ market, op
   await expect(page).toHaveURL("/welcome");
   await expect.poll(() => savedData(page)).not.toMatch(new RegExp(`${TITLE}|${act.id}`));
   await expect.poll(() => market.ctx.sockets.sockets.sockets.size).toBe(0);
+});
+
+test("a list that is still loading can be scrolled by keyboard on a small phone", async ({
+  market,
+  openAs,
+}) => {
+  const viewport = { width: 360, height: 640 };
+  const page = await openAs(await market.organizer(), "/settings", { viewport });
+  await page.route("**/api/bookings?*", () => {});
+  await page.goto("/bookings?tab=awaiting");
+  await expect(page.getByRole("progressbar").first()).toBeVisible();
+  await expectAccessible(page);
 });

@@ -35,6 +35,7 @@ export default function PagedList({
   return (
     <FlashList
       ref={list}
+      tabIndex={0}
       data={isLoaded ? items : []}
       keyExtractor={idOf}
       renderItem={({ item, index }) => (
